@@ -38,6 +38,8 @@ export type NativeSharingEvents = {
   timerFired(event: {timerId: number}): void;
   stopRequested(): void;
   startRequested(): void;
+  /** The notification or the tile opened an activity that already existed. */
+  homeRequested(): void;
 };
 
 /**
@@ -71,7 +73,10 @@ export type NativeSharingModule = {
   /** Resolves once the service is in the foreground and holds the wake lock. */
   startService(content: NotificationContent): Promise<void>;
   updateNotification(content: NotificationContent): Promise<void>;
-  /** Resolves once the service is destroyed, or at once if none was started. */
+  /**
+   * Removes the notification and releases the wake lock, if held. A pending
+   * `startService` call rejects.
+   */
   stopService(): Promise<void>;
 
   getUpstream(): Promise<Upstream | null>;
@@ -82,7 +87,7 @@ export type NativeSharingModule = {
   startEngine(processId: number): Promise<void>;
   /** Queues a line for the engine's stdin; ignored once it has exited. */
   writeEngineLine(processId: number, line: string): void;
-  /** Closes stdin, escalates to signals, and resolves once the process is gone. */
+  /** Closes stdin, kills after 2 s, and resolves after `engineExited`. */
   stopEngine(processId: number): Promise<void>;
 
   startTimer(timerId: number, delayMs: number): void;
