@@ -1,0 +1,90 @@
+import {type ChildProcess, type SpawnOptions, spawn} from 'node:child_process';
+import {existsSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {HostSockets} from './HostSockets';
+import {DNS_SERVER} from './addresses';
+import {REPOSITORY_DIRECTORY} from './executables';
+import {collectOutput, killProcess, waitForOutput} from './processes';
+
+const NAMESPACE_SCRIPT = `
+  set -e
+  mount -t tmpfs tmpfs /run
+  resolver_file=$(readlink -m /etc/resolv.conf)
+  [ -e "$resolver_file" ] || install -D /dev/null "$resolver_file"
+  echo nameserver ${DNS_SERVER.address} > /run/resolv.conf
+  mount --bind /run/resolv.conf "$resolver_file"
+  ip link set lo up
+  echo ready
+  exec cat
+`;
+
+/**
+ * A network namespace with a private /run and /etc/resolv.conf.
+ *
+ * The namespace has no name, so concurrent runs cannot collide. It lasts as
+ * long as the processes in it, and the kernel kills those when this process
+ * exits, however it exits.
+ */
+export class Host {
+  readonly sockets = new HostSockets(() =>
+    this.spawn(
+      ['node', '--import', 'tsx', path.join(__dirname, 'socketFactory.ts')],
+      {stdio: ['ignore', 'inherit', 'inherit', 'ipc']},
+    ),
+  );
+  private readonly children = new Set<ChildProcess>();
+
+  private constructor(private readonly namespaceProcess: ChildProcess) {}
+
+  static async create(): Promise<Host> {
+    const namespaceProcess = spawn('unshare', [
+      ...['--net', '--mount'],
+      ...['sh', '-c', NAMESPACE_SCRIPT],
+    ]);
+    await waitForOutput(namespaceProcess, 'ready');
+    return new Host(namespaceProcess);
+  }
+
+  /** Identifies the namespace to `ip link ... netns`. */
+  get pid(): number {
+    return this.namespaceProcess.pid!;
+  }
+
+  /** A command prefix that enters the namespace and keeps the process ID. */
+  get commandPrefix(): string[] {
+    return [
+      ...['nsenter', `--target=${this.pid}`, '--net', '--mount'],
+      ...['env', `--chdir=${REPOSITORY_DIRECTORY}`],
+      ...['setpriv', '--pdeathsig=KILL'],
+    ];
+  }
+
+  spawn(command: string[], options: SpawnOptions = {}): ChildProcess {
+    const [executable, ...args] = [...this.commandPrefix, ...command];
+    const child = spawn(executable!, args, options);
+    this.children.add(child);
+    return child.once('exit', () => this.children.delete(child));
+  }
+
+  /** Runs a shell script that stops at its first error, and returns stdout. */
+  runScript(script: string): Promise<string> {
+    return collectOutput(this.spawn(['sh', '-ec', script]));
+  }
+
+  /** Writes a file to the private /run and returns its path on this host. */
+  writeFile(name: string, content: string, mode: number = 0o600): string {
+    writeFileSync(`/proc/${this.pid}/root/run/${name}`, content, {mode});
+    return `/run/${name}`;
+  }
+
+  hasFile(name: string): boolean {
+    return existsSync(`/proc/${this.pid}/root/run/${name}`);
+  }
+
+  async close(): Promise<void> {
+    this.sockets.closeAll();
+    await Promise.all([...this.children].map(killProcess));
+    await killProcess(this.namespaceProcess);
+  }
+}
