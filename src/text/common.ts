@@ -1,0 +1,16 @@
+export const commonText = {
+  appName: 'Tetherline',
+  acknowledge: 'OK',
+  back: 'Back',
+  cancel: 'Cancel',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  retry: 'Retry',
+  save: 'Save',
+  discardDialog: {
+    title: 'Discard your changes?',
+    message: 'What you changed on this screen hasn’t been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+};
