@@ -1,0 +1,46 @@
+import {AppError} from 'src/services/appError';
+import type {NativeSharingModule} from 'src/services/nativeSharingModule';
+
+import type {Operation} from '../Operation';
+import {
+  type GroupObservation,
+  observeGroup,
+  rejectUnidentifiedGroup,
+} from './observeGroup';
+
+const POLL_INTERVAL_MS = 200;
+
+/**
+ * Removes the phone's group if it is this app's, and resolves what remains.
+ * It polls until `operation` is cancelled, because Android accepts a removal
+ * before it has finished.
+ *
+ * @param isOwnershipKnown Whether an `unidentified` group is this app's.
+ */
+export async function removeOwnGroup(
+  nativeModule: NativeSharingModule,
+  operation: Operation,
+  isOwnershipKnown: boolean = false,
+): Promise<GroupObservation> {
+  let isAccepted = false;
+  while (true) {
+    const observation = await observeGroup(nativeModule, operation);
+    if (observation.kind !== 'own' && observation.kind !== 'unidentified') {
+      return observation;
+    }
+    if (!isAccepted) {
+      if (observation.kind === 'unidentified' && !isOwnershipKnown) {
+        return rejectUnidentifiedGroup(nativeModule, operation);
+      }
+      const result = await operation.runStep(() => nativeModule.removeGroup());
+      if (result === 'permissionDenied') {
+        throw new AppError(
+          'PERMISSION_DENIED',
+          'The app lacks the permission to remove its group',
+        );
+      }
+      isAccepted = result === 'accepted';
+    }
+    await operation.delay(POLL_INTERVAL_MS);
+  }
+}

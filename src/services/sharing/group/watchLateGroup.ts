@@ -1,0 +1,53 @@
+import type {NativeSharingModule} from 'src/services/nativeSharingModule';
+import type {Timer} from 'src/services/timer';
+
+import {Operation, createSupersededError} from '../Operation';
+import {removeOwnGroup} from './removeOwnGroup';
+
+const POLL_INTERVAL_MS = 1000;
+const REMOVAL_TIMEOUT_MS = 5000;
+
+/** A group that forms even later is removed as stale by the next start. */
+export const LATE_GROUP_WATCH_MS = 150_000;
+
+/**
+ * Removes any group of this app that forms within LATE_GROUP_WATCH_MS, then
+ * calls `onFinished`. Android cannot withdraw a creation request. The returned
+ * function ends the watch early, and `onFinished` is then not called.
+ */
+export function watchLateGroup(
+  nativeModule: NativeSharingModule,
+  timer: Timer,
+  onFinished: () => void,
+): () => void {
+  let isStopped = false;
+  let removal: Operation | null = null;
+  let cancelPoll = timer.schedule(POLL_INTERVAL_MS, removeLateGroup);
+  const cancelDeadline = timer.schedule(LATE_GROUP_WATCH_MS, () => {
+    stopWatch();
+    onFinished();
+  });
+
+  async function removeLateGroup(): Promise<void> {
+    const operation = new Operation(timer);
+    removal = operation;
+    await operation
+      .runWithTimeout('removeLateGroup', REMOVAL_TIMEOUT_MS, () =>
+        removeOwnGroup(nativeModule, operation),
+      )
+      // No caller is waiting, and the next poll tries again.
+      .catch(() => {});
+    if (!isStopped) {
+      cancelPoll = timer.schedule(POLL_INTERVAL_MS, removeLateGroup);
+    }
+  }
+
+  function stopWatch(): void {
+    isStopped = true;
+    cancelPoll();
+    cancelDeadline();
+    removal?.cancel(createSupersededError('GROUP_FAILED', 'removeLateGroup'));
+  }
+
+  return stopWatch;
+}

@@ -1,0 +1,63 @@
+/** Validation of what the engine sends. No error here quotes a message. */
+import {JSONRPCErrorException} from 'json-rpc-2.0';
+import {z} from 'zod';
+
+import {AppError, toAppError} from 'src/services/appError';
+import type {TunnelStats} from 'src/services/sharingBackend';
+
+const counterSchema = z.number().nonnegative();
+
+const tunnelStatsSchema: z.ZodType<TunnelStats> = z.object({
+  uptimeMs: counterSchema,
+  peers: z.array(
+    z.object({
+      id: z.string(),
+      rxBytes: counterSchema,
+      txBytes: counterSchema,
+      lastHandshakeAt: counterSchema.nullable(),
+      openFlows: counterSchema,
+    }),
+  ),
+  drops: z.object({
+    icmpPacketCount: counterSchema,
+    ipv6PacketCount: counterSchema,
+    unsupportedProtocolCount: counterSchema,
+    blockedDestinationCount: counterSchema,
+    refusedFlowCount: counterSchema,
+  }),
+});
+
+const dnsRequestSchema = z.object({query: z.base64().min(1)});
+
+const portInUseSchema = z.object({code: z.literal('PORT_IN_USE')});
+
+function parseMessage<Message>(
+  schema: z.ZodType<Message>,
+  value: unknown,
+  messageName: string,
+): Message {
+  const result = schema.safeParse(value);
+  if (!result.success) {
+    const path = result.error.issues[0]?.path.join('.');
+    throw new AppError(
+      'TUNNEL_FAILED',
+      `The engine sent invalid ${messageName} at path "${path}"`,
+    );
+  }
+  return result.data;
+}
+
+export function parseTunnelStats(value: unknown): TunnelStats {
+  return parseMessage(tunnelStatsSchema, value, 'statistics');
+}
+
+export function parseDnsQuery(value: unknown): string {
+  return parseMessage(dnsRequestSchema, value, 'resolveDns params').query;
+}
+
+export function parseEngineError(error: unknown): AppError {
+  const isPortInUse =
+    error instanceof JSONRPCErrorException &&
+    portInUseSchema.safeParse(error.data).success;
+  return toAppError(error, isPortInUse ? 'PORT_IN_USE' : 'TUNNEL_FAILED');
+}
