@@ -1,0 +1,133 @@
+package forward
+
+import (
+	"bytes"
+	"errors"
+	"io"
+	"time"
+
+	"gvisor.dev/gvisor/pkg/buffer"
+	"gvisor.dev/gvisor/pkg/tcpip"
+	"gvisor.dev/gvisor/pkg/tcpip/transport/tcp"
+	"gvisor.dev/gvisor/pkg/waiter"
+)
+
+const keepaliveProbeCount = 4
+
+var errClientReset = errors.New("client connection was reset or timed out")
+
+// A clientStream is the netstack's end of a client's TCP connection. One
+// goroutine may read while another writes; aborting the endpoint unblocks both.
+type clientStream struct {
+	endpoint     tcpip.Endpoint
+	events       *waiter.Queue
+	handshakeRTT time.Duration
+
+	readable <-chan struct{}
+	writable <-chan struct{}
+	// hungUp receives when the connection may have ended; see isClosed.
+	hungUp <-chan struct{}
+}
+
+func newClientStream(endpoint tcpip.Endpoint, events *waiter.Queue, handshakeRTT time.Duration, limits Limits) *clientStream {
+	// A TCP endpoint accepts any value for these options.
+	_ = endpoint.SetSockOpt(new(tcpip.KeepaliveIdleOption(limits.KeepaliveIdle)))
+	_ = endpoint.SetSockOpt(new(tcpip.KeepaliveIntervalOption(limits.KeepaliveInterval)))
+	_ = endpoint.SetSockOptInt(tcpip.KeepaliveCountOption, keepaliveProbeCount)
+	endpoint.SocketOptions().SetKeepAlive(true)
+
+	return &clientStream{
+		endpoint:     endpoint,
+		events:       events,
+		handshakeRTT: handshakeRTT,
+		readable:     subscribeToEvents(events, waiter.ReadableEvents|waiter.EventHUp),
+		writable:     subscribeToEvents(events, waiter.WritableEvents|waiter.EventHUp),
+		hungUp:       subscribeToEvents(events, waiter.EventHUp),
+	}
+}
+
+func subscribeToEvents(events *waiter.Queue, mask waiter.EventMask) <-chan struct{} {
+	entry, notifications := waiter.NewChannelEntry(mask)
+	events.EventRegister(&entry)
+	return notifications
+}
+
+// ReadChunk implements stream.
+func (s *clientStream) ReadChunk(maxSize int) (*buffer.View, error) {
+	for {
+		chunk := buffer.NewView(max(1, min(s.countUnreadBytes(), maxSize)))
+		_, err := s.endpoint.Read(&tcpip.LimitedWriter{W: chunk, N: int64(min(chunk.Capacity(), maxSize))}, tcpip.ReadOptions{})
+		if err == nil {
+			return chunk, nil
+		}
+		chunk.Release()
+
+		switch err.(type) {
+		case *tcpip.ErrWouldBlock:
+			<-s.readable
+		case *tcpip.ErrClosedForReceive:
+			// A reset is reported once, and Write may have received the report.
+			if s.getState() == tcp.StateError {
+				return nil, errClientReset
+			}
+			return nil, io.EOF
+		default:
+			return nil, errClientReset
+		}
+	}
+}
+
+// Write implements stream.
+func (s *clientStream) Write(data []byte) (int, error) {
+	reader := bytes.NewReader(data)
+	for reader.Len() > 0 {
+		// Atomic keeps the bytes read from reader equal to the bytes accepted.
+		_, err := s.endpoint.Write(reader, tcpip.WriteOptions{Atomic: true})
+		switch err.(type) {
+		case nil:
+		case *tcpip.ErrWouldBlock:
+			<-s.writable
+		default:
+			return len(data) - reader.Len(), errClientReset
+		}
+	}
+	return len(data), nil
+}
+
+// CloseWrite implements stream.
+func (s *clientStream) CloseWrite() error {
+	if s.endpoint.Shutdown(tcpip.ShutdownWrite) != nil {
+		return errClientReset
+	}
+	return nil
+}
+
+// waitUntilAcknowledged blocks until the client has all the data written, or
+// the connection has ended. Only the writing goroutine may call it, last.
+func (s *clientStream) waitUntilAcknowledged() {
+	// The endpoint signals when its buffer is less than half full.
+	s.endpoint.SocketOptions().SetSendBufferSize(2, true)
+	for !s.isWritable() {
+		<-s.writable
+	}
+}
+
+func (s *clientStream) isWritable() bool {
+	return s.endpoint.Readiness(waiter.WritableEvents) != 0
+}
+
+func (s *clientStream) countUnreadBytes() int {
+	// This option fails only on a listening endpoint.
+	byteCount, _ := s.endpoint.GetSockOptInt(tcpip.ReceiveQueueSizeOption)
+	return byteCount
+}
+
+func (s *clientStream) getState() tcp.EndpointState {
+	return tcp.EndpointState(s.endpoint.State())
+}
+
+// isClosed reports whether the connection has ended, in order or not.
+func (s *clientStream) isClosed() bool {
+	state := s.getState()
+	return state == tcp.StateTimeWait || state == tcp.StateClose || state == tcp.StateError
+}

@@ -1,0 +1,145 @@
+package forward
+
+import (
+	"sync"
+	"time"
+
+	"tetherline/engine/internal/quota"
+)
+
+const (
+	minSendBufferSize = 32 << 10
+	maxSendBufferSize = 1 << 20
+	// The netstack advertises half of a receive buffer as its window.
+	minReceiveBufferSize = 64 << 10
+	maxReceiveBufferSize = 2 << 20
+
+	// A send buffer bounds the data in flight, and so the queue that a download
+	// builds in front of the radio, where calls wait behind it.
+	sendBufferDuration    = 20 * time.Millisecond
+	receiveBufferDuration = 200 * time.Millisecond
+
+	// quotaShareDivisor makes buffers grow less as the quota runs out, so that
+	// the first flows cannot take all of it.
+	quotaShareDivisor = 8
+	bufferIdleTimeout = 5 * time.Second
+)
+
+// A flowBuffer sizes one netstack buffer of a TCP flow to hold targetDuration
+// of that flow's traffic. Every byte above minSize is charged to a quota.
+type flowBuffer struct {
+	quota          *quota.Quota
+	minSize        int
+	maxSize        int
+	targetDuration time.Duration
+	applySize      func(size int)
+	// isWithinSize reports whether the buffered data fits the applied size.
+	isWithinSize func() bool
+
+	mutex       sync.Mutex
+	size        int
+	chargedSize int
+	// A period lasts until one buffer's worth of data has passed.
+	periodStartedAt time.Time
+	periodByteCount int
+	idleTimer       *time.Timer
+	isReleased      bool
+}
+
+func newSendBuffer(client *clientStream, bufferBytes *quota.Quota) *flowBuffer {
+	return initFlowBuffer(&flowBuffer{
+		quota:          bufferBytes,
+		minSize:        minSendBufferSize,
+		maxSize:        maxSendBufferSize,
+		targetDuration: sendBufferDuration + 3*client.handshakeRTT,
+		applySize:      func(size int) { client.endpoint.SocketOptions().SetSendBufferSize(int64(size), true) },
+		isWithinSize:   client.isWritable,
+	})
+}
+
+func newReceiveBuffer(client *clientStream, bufferBytes *quota.Quota) *flowBuffer {
+	return initFlowBuffer(&flowBuffer{
+		quota:          bufferBytes,
+		minSize:        minReceiveBufferSize,
+		maxSize:        maxReceiveBufferSize,
+		targetDuration: receiveBufferDuration,
+		applySize:      func(size int) { client.endpoint.SocketOptions().SetReceiveBufferSize(int64(size), true) },
+		isWithinSize:   func() bool { return client.countUnreadBytes() < minReceiveBufferSize },
+	})
+}
+
+func initFlowBuffer(b *flowBuffer) *flowBuffer {
+	b.size = b.minSize
+	b.chargedSize = b.minSize
+	b.periodStartedAt = time.Now()
+	return b
+}
+
+func (b *flowBuffer) getSize() int {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.size
+}
+
+// recordTransfer accounts for byteCount bytes that passed through the buffer.
+// The buffer grows quickly and shrinks slowly, so that a pause of the radio
+// costs little throughput.
+func (b *flowBuffer) recordTransfer(byteCount int) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	b.periodByteCount += byteCount
+	if b.periodByteCount < b.size || b.isReleased {
+		return
+	}
+	now := time.Now()
+	elapsed := max(now.Sub(b.periodStartedAt), time.Microsecond)
+	targetSize := int(int64(b.periodByteCount) * int64(b.targetDuration) / int64(elapsed))
+	b.periodStartedAt, b.periodByteCount = now, 0
+	b.resize(min(max(targetSize, b.size-b.size/8, b.minSize), 2*b.size, b.maxSize))
+}
+
+// resize grows the buffer as far towards size as the quota allows, or shrinks
+// it. The caller holds the mutex.
+func (b *flowBuffer) resize(size int) {
+	growth := min(size-b.chargedSize, b.quota.Available()/quotaShareDivisor)
+	if growth > 0 && b.quota.Acquire(growth) {
+		b.chargedSize += growth
+	}
+	if size = min(size, b.chargedSize); size != b.size {
+		b.size = size
+		b.applySize(size)
+	}
+	if b.chargedSize > b.size && b.isWithinSize() {
+		b.quota.Release(b.chargedSize - b.size)
+		b.chargedSize = b.size
+	}
+
+	if b.chargedSize == b.minSize {
+		return
+	}
+	if b.idleTimer == nil {
+		b.idleTimer = time.AfterFunc(bufferIdleTimeout, b.shrinkToMinimum)
+	} else {
+		b.idleTimer.Reset(bufferIdleTimeout)
+	}
+}
+
+func (b *flowBuffer) shrinkToMinimum() {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	if !b.isReleased {
+		b.resize(b.minSize)
+	}
+}
+
+// release returns the charge to the quota and ends all resizing.
+func (b *flowBuffer) release() {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	b.isReleased = true
+	b.quota.Release(b.chargedSize - b.minSize)
+	b.chargedSize = b.minSize
+	if b.idleTimer != nil {
+		b.idleTimer.Stop()
+	}
+}

@@ -1,0 +1,38 @@
+package forward
+
+import (
+	"gvisor.dev/gvisor/pkg/buffer"
+	"gvisor.dev/gvisor/pkg/tcpip"
+	"gvisor.dev/gvisor/pkg/tcpip/header"
+	"gvisor.dev/gvisor/pkg/tcpip/link/channel"
+	"gvisor.dev/gvisor/pkg/tcpip/stack"
+)
+
+// A link is the netstack's network interface. It is a channel.Endpoint whose
+// output goes to the outboundQueue.
+type link struct {
+	*channel.Endpoint
+	outbound *outboundQueue
+}
+
+func newLink(outbound *outboundQueue) *link {
+	endpoint := channel.New(0, MTU, "")
+	// WireGuard has authenticated every byte, which is stronger than a checksum.
+	endpoint.LinkEPCapabilities = stack.CapabilityRXChecksumOffload
+	return &link{Endpoint: endpoint, outbound: outbound}
+}
+
+// WritePackets implements stack.LinkWriter.
+func (l *link) WritePackets(packets stack.PacketBufferList) (int, tcpip.Error) {
+	for _, packet := range packets.AsSlice() {
+		l.outbound.pushSegment(packet.IncRef())
+	}
+	return packets.Len(), nil
+}
+
+// deliverPacket hands an IPv4 packet to the netstack, which takes ownership.
+func (l *link) deliverPacket(view *buffer.View) {
+	packet := stack.NewPacketBuffer(stack.PacketBufferOptions{Payload: buffer.MakeWithView(view)})
+	l.InjectInbound(header.IPv4ProtocolNumber, packet)
+	packet.DecRef()
+}

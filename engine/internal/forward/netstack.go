@@ -1,0 +1,65 @@
+package forward
+
+import (
+	"fmt"
+	"math"
+	"net/netip"
+
+	"gvisor.dev/gvisor/pkg/tcpip"
+	"gvisor.dev/gvisor/pkg/tcpip/header"
+	"gvisor.dev/gvisor/pkg/tcpip/network/ipv4"
+	"gvisor.dev/gvisor/pkg/tcpip/stack"
+	"gvisor.dev/gvisor/pkg/tcpip/transport/tcp"
+	"gvisor.dev/gvisor/pkg/tcpip/transport/udp"
+)
+
+const nicID tcpip.NICID = 1
+
+// startNetstack creates a stack that accepts packets for every address and
+// answers from that address.
+func (f *Forwarder) startNetstack() error {
+	f.stack = stack.New(stack.Options{
+		NetworkProtocols:   []stack.NetworkProtocolFactory{ipv4.NewProtocol},
+		TransportProtocols: []stack.TransportProtocolFactory{tcp.NewProtocol, udp.NewProtocol},
+	})
+	// Flow limits bound the pending handshakes. The netstack's own bound would
+	// ignore a SYN instead of refusing it.
+	tcpForwarder := tcp.NewForwarder(f.stack, minReceiveBufferSize, math.MaxInt, f.handleTCPRequest)
+	f.stack.SetTransportProtocolHandler(tcp.ProtocolNumber, tcpForwarder.HandlePacket)
+	f.stack.SetTransportProtocolHandler(udp.ProtocolNumber, f.handleReassembledDatagram)
+	f.stack.SetRouteTable([]tcpip.Route{{Destination: header.IPv4EmptySubnet, NIC: nicID}})
+
+	setupErrors := []tcpip.Error{
+		f.stack.CreateNIC(nicID, f.link),
+		f.stack.SetPromiscuousMode(nicID, true),
+		f.stack.SetSpoofing(nicID, true),
+	}
+	for _, option := range listTCPOptions(f.config.Limits) {
+		setupErrors = append(setupErrors, f.stack.SetTransportProtocolOption(tcp.ProtocolNumber, option))
+	}
+	for _, err := range setupErrors {
+		if err != nil {
+			f.stack.Destroy()
+			return fmt.Errorf("configure netstack: %s", err)
+		}
+	}
+	return nil
+}
+
+// listTCPOptions leaves the defaults of Reno, SACK and RACK in place.
+func listTCPOptions(limits Limits) []tcpip.SettableTransportProtocolOption {
+	return []tcpip.SettableTransportProtocolOption{
+		// Max disables the netstack's own growth, which has no total bound.
+		&tcpip.TCPSendBufferSizeRangeOption{Min: 1, Default: minSendBufferSize, Max: minSendBufferSize},
+		// Max sets the window scale.
+		&tcpip.TCPReceiveBufferSizeRangeOption{Min: 1, Default: minReceiveBufferSize, Max: maxReceiveBufferSize},
+		new(tcpip.TCPMaxRTOOption(limits.MaxRetransmitTimeout)),
+		// Without a listener, an endpoint in TIME-WAIT ignores a SYN that reuses
+		// its ports. WireGuard's replay filter already rejects old duplicates.
+		new(tcpip.TCPTimeWaitTimeoutOption(0)),
+	}
+}
+
+func toNetipAddress(address tcpip.Address) netip.Addr {
+	return netip.AddrFrom4(address.As4())
+}

@@ -1,0 +1,160 @@
+package forward
+
+import (
+	"context"
+	"errors"
+	"io"
+	"sync"
+	"sync/atomic"
+	"time"
+
+	"gvisor.dev/gvisor/pkg/buffer"
+	"gvisor.dev/gvisor/pkg/tcpip/transport/tcp"
+
+	"tetherline/engine/internal/ratelimit"
+	"tetherline/engine/internal/upstream"
+)
+
+const (
+	maxChunkSize = 64 << 10
+	// resetFlushTimeout is how long the data that preceded a server's reset may
+	// take to reach the client. It is often the server's error message.
+	resetFlushTimeout = 500 * time.Millisecond
+)
+
+// A stream is one of the two TCP connections of a flow.
+type stream interface {
+	// ReadChunk waits for data and returns up to maxSize bytes, which the caller
+	// releases. It returns io.EOF after a FIN and another error after a reset.
+	ReadChunk(maxSize int) (*buffer.View, error)
+	// Write blocks until all of data is buffered.
+	Write(data []byte) (int, error)
+	// CloseWrite sends FIN after the data already written.
+	CloseWrite() error
+}
+
+// A relay copies one TCP flow in both directions. It passes on FIN as a
+// half-close and any failure as a reset.
+type relay struct {
+	peer   *Peer
+	client *clientStream
+	server *upstream.Stream
+
+	// abort resets both connections.
+	abort        context.CancelFunc
+	lastActiveAt atomic.Pointer[time.Time]
+}
+
+// run returns when both connections are released. It resets them if ctx ends.
+func (r *relay) run(ctx context.Context) {
+	ctx, r.abort = context.WithCancel(ctx)
+	defer r.abort()
+	r.recordActivity()
+
+	sendBuffer := newSendBuffer(r.client, r.peer.bufferBytes)
+	defer sendBuffer.release()
+	receiveBuffer := newReceiveBuffer(r.client, r.peer.bufferBytes)
+	defer receiveBuffer.release()
+
+	var copiers sync.WaitGroup
+	uploadEnded := make(chan error, 1)
+	downloadEnded := make(chan error, 1)
+	copiers.Go(func() {
+		uploadEnded <- r.copyStream(ctx, r.server, r.client, r.peer.uploadLimiter, receiveBuffer)
+	})
+	copiers.Go(func() {
+		err := r.copyStream(ctx, r.client, r.server, r.peer.downloadLimiter, sendBuffer)
+		downloadEnded <- err
+		if err != nil {
+			sendBuffer.release()
+			r.client.waitUntilAcknowledged()
+			r.abort()
+		}
+	})
+
+	if r.waitForOrderlyClose(ctx, uploadEnded, downloadEnded) {
+		r.server.Close()
+	} else {
+		r.abort()
+		r.server.Reset()
+		r.client.endpoint.Abort()
+	}
+	copiers.Wait()
+	r.client.endpoint.Close()
+}
+
+// waitForOrderlyClose reports true once both FINs are passed on and the client
+// has acknowledged everything, or false once the flow must be reset.
+func (r *relay) waitForOrderlyClose(ctx context.Context, uploadEnded, downloadEnded <-chan error) bool {
+	var flushExpired <-chan time.Time
+	finCount := 0
+	for finCount < 2 || !r.client.isClosed() {
+		var err error
+		select {
+		case err = <-uploadEnded:
+		case err = <-downloadEnded:
+		case <-r.client.hungUp:
+			if r.isClientReset() {
+				return false
+			}
+			continue
+		case <-flushExpired:
+			return false
+		case <-ctx.Done():
+			return false
+		}
+
+		switch {
+		case errors.Is(err, errClientReset):
+			return false
+		case err != nil:
+			flushExpired = time.After(resetFlushTimeout)
+		default:
+			finCount++
+			if finCount == 1 {
+				timer := startIdleTimer(r.peer.forwarder.config.Limits.HalfClosedIdleTimeout, r.getLastActiveAt, r.abort)
+				defer timer.stop()
+			}
+		}
+	}
+	return true
+}
+
+// isClientReset reports whether the client's connection ended abnormally. A
+// reset after the client's FIN leaves StateClose, with an error recorded.
+func (r *relay) isClientReset() bool {
+	state := r.client.getState()
+	return state == tcp.StateError || state == tcp.StateClose && r.client.endpoint.LastError() != nil
+}
+
+// copyStream returns nil once it has passed on source's FIN.
+func (r *relay) copyStream(ctx context.Context, destination, source stream, limiter *ratelimit.Limiter, clientBuffer *flowBuffer) error {
+	for {
+		// A stalled flow holds one chunk, so chunks scale with its buffer.
+		chunk, err := source.ReadChunk(min(maxChunkSize, clientBuffer.getSize()/2, limiter.ChunkSize()))
+		if errors.Is(err, io.EOF) {
+			return destination.CloseWrite()
+		}
+		if err != nil {
+			return err
+		}
+		size := chunk.Size()
+		if err = limiter.WaitForStream(ctx, size); err == nil {
+			_, err = destination.Write(chunk.AsSlice())
+		}
+		chunk.Release()
+		if err != nil {
+			return err
+		}
+		clientBuffer.recordTransfer(size)
+		r.recordActivity()
+	}
+}
+
+func (r *relay) recordActivity() {
+	r.lastActiveAt.Store(new(time.Now()))
+}
+
+func (r *relay) getLastActiveAt() time.Time {
+	return *r.lastActiveAt.Load()
+}

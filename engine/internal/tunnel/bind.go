@@ -1,0 +1,131 @@
+package tunnel
+
+import (
+	"net"
+	"net/netip"
+	"runtime"
+	"sync"
+	"sync/atomic"
+
+	"golang.org/x/net/ipv4"
+	"golang.zx2c4.com/wireguard/conn"
+)
+
+// batchSize is the most packets per system call and per goroutine handoff.
+const batchSize = 64
+
+// A bind is a conn.Bind over one bound socket; wireguard-go's own listens on
+// every address. It uses sendmmsg and recvmmsg where they exist, and no UDP
+// segmentation offload, which stalls on some Android drivers. It can be opened
+// once.
+type bind struct {
+	socket *ipv4.PacketConn
+	isOpen atomic.Bool
+
+	// Only the device's one receiving goroutine uses these.
+	receiveMessages []ipv4.Message
+	lastSource      *conn.StdNetEndpoint
+
+	sendMutex    sync.Mutex
+	sendMessages []ipv4.Message
+}
+
+func newBind(socket *net.UDPConn) *bind {
+	return &bind{
+		socket:          ipv4.NewPacketConn(socket),
+		receiveMessages: makeMessages(),
+		lastSource:      newEndpoint(netip.AddrPort{}),
+		sendMessages:    makeMessages(),
+	}
+}
+
+func makeMessages() []ipv4.Message {
+	messages := make([]ipv4.Message, batchSize)
+	for index := range messages {
+		messages[index].Buffers = make([][]byte, 1)
+	}
+	return messages
+}
+
+func newEndpoint(address netip.AddrPort) *conn.StdNetEndpoint {
+	return &conn.StdNetEndpoint{AddrPort: address}
+}
+
+// Open implements conn.Bind. The socket's own port replaces the requested one.
+func (b *bind) Open(uint16) ([]conn.ReceiveFunc, uint16, error) {
+	if b.isOpen.Swap(true) {
+		return nil, 0, conn.ErrBindAlreadyOpen
+	}
+	return []conn.ReceiveFunc{b.receivePackets}, b.socket.LocalAddr().(*net.UDPAddr).AddrPort().Port(), nil
+}
+
+// Close implements conn.Bind. The device also calls it before Open.
+func (b *bind) Close() error {
+	if !b.isOpen.Load() {
+		return nil
+	}
+	return b.socket.Close()
+}
+
+func (b *bind) receivePackets(buffers [][]byte, sizes []int, endpoints []conn.Endpoint) (int, error) {
+	// Finishing the previous batch first leaves a backlog in the socket, instead
+	// of in wireguard-go's queues at 64 KiB a packet.
+	runtime.Gosched()
+
+	for index, buffer := range buffers {
+		b.receiveMessages[index].Buffers[0] = buffer
+	}
+	count, err := b.socket.ReadBatch(b.receiveMessages[:len(buffers)], 0)
+	if err != nil {
+		return 0, err
+	}
+	for index, message := range b.receiveMessages[:count] {
+		if source := message.Addr.(*net.UDPAddr).AddrPort(); source != b.lastSource.AddrPort {
+			b.lastSource = newEndpoint(source)
+		}
+		sizes[index], endpoints[index] = message.N, b.lastSource
+	}
+	return count, nil
+}
+
+// Send implements conn.Bind. It blocks while the socket's buffer is full.
+func (b *bind) Send(buffers [][]byte, endpoint conn.Endpoint) error {
+	destination, ok := endpoint.(*conn.StdNetEndpoint)
+	if !ok {
+		return conn.ErrWrongEndpointType
+	}
+	address := net.UDPAddrFromAddrPort(destination.AddrPort)
+
+	b.sendMutex.Lock()
+	defer b.sendMutex.Unlock()
+	messages := b.sendMessages[:len(buffers)]
+	for index, buffer := range buffers {
+		messages[index].Buffers[0], messages[index].Addr = buffer, address
+	}
+	for len(messages) > 0 {
+		count, err := b.socket.WriteBatch(messages, 0)
+		if err != nil {
+			return err
+		}
+		messages = messages[count:]
+	}
+	return nil
+}
+
+// waitForSend blocks while a Send is in progress.
+func (b *bind) waitForSend() {
+	b.sendMutex.Lock()
+	defer b.sendMutex.Unlock()
+}
+
+// ParseEndpoint implements conn.Bind.
+func (*bind) ParseEndpoint(text string) (conn.Endpoint, error) {
+	address, err := netip.ParseAddrPort(text)
+	return newEndpoint(address), err
+}
+
+// SetMark implements conn.Bind. The engine sets no mark.
+func (*bind) SetMark(uint32) error { return nil }
+
+// BatchSize implements conn.Bind.
+func (*bind) BatchSize() int { return batchSize }

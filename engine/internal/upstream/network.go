@@ -1,0 +1,71 @@
+// Package upstream opens sockets on the phone's own network.
+package upstream
+
+import (
+	"context"
+	"errors"
+	"net"
+	"net/netip"
+	"syscall"
+	"time"
+)
+
+// A Network opens the upstream side of flows. It applies no policy: the caller
+// decides which destinations are allowed.
+type Network interface {
+	// DialTCP connects to destination, or fails when ctx ends.
+	DialTCP(ctx context.Context, destination netip.AddrPort) (*Stream, error)
+
+	// ListenUDP opens a socket on an ephemeral port.
+	ListenUDP() (DatagramSocket, error)
+
+	// IsLocalAddress reports whether address is assigned to this host now. It
+	// returns an error if it cannot tell.
+	IsLocalAddress(address netip.Addr) (bool, error)
+}
+
+// SystemNetwork is the Network of the operating system's default route.
+type SystemNetwork struct{}
+
+// Each keepalive probe wakes the cellular radio, so probes are far less
+// frequent than Go's default of 15 s.
+var dialer = net.Dialer{KeepAliveConfig: net.KeepAliveConfig{
+	Enable:   true,
+	Idle:     2 * time.Minute,
+	Interval: 30 * time.Second,
+	Count:    4,
+}}
+
+// DialTCP implements Network.
+func (SystemNetwork) DialTCP(ctx context.Context, destination netip.AddrPort) (*Stream, error) {
+	conn, err := dialer.DialTCP(ctx, "tcp4", netip.AddrPort{}, destination)
+	if err != nil {
+		return nil, err
+	}
+	return newStream(conn)
+}
+
+// ListenUDP implements Network.
+func (SystemNetwork) ListenUDP() (DatagramSocket, error) {
+	conn, err := net.ListenUDP("udp4", nil)
+	if err != nil {
+		return nil, err
+	}
+	return newUDPSocket(conn)
+}
+
+// IsLocalAddress implements Network. Android denies apps the interface list,
+// so it tests whether a socket can be bound to address.
+func (SystemNetwork) IsLocalAddress(address netip.Addr) (bool, error) {
+	descriptor, err := syscall.Socket(syscall.AF_INET, syscall.SOCK_DGRAM, 0)
+	if err != nil {
+		return false, err
+	}
+	defer syscall.Close(descriptor)
+
+	err = syscall.Bind(descriptor, &syscall.SockaddrInet4{Addr: address.As4()})
+	if errors.Is(err, syscall.EADDRNOTAVAIL) {
+		return false, nil
+	}
+	return err == nil, err
+}
