@@ -78,6 +78,8 @@ export type LifecycleService = {
   isInForeground(): boolean;
   /** The listener stays for the life of the JavaScript runtime. */
   addForegroundListener(listener: (isInForeground: boolean) => void): void;
+  /** The notification or the tile was tapped. Returns the unsubscribe function. */
+  addHomeRequestListener(listener: () => void): () => void;
 };
 
 /** Returns bytes from a cryptographically secure generator. */

@@ -8,6 +8,9 @@ export type Band = (typeof BANDS)[number];
 /** Starts every group name of this app, and marks a stale group as ours. */
 export const GROUP_NAME_PREFIX = 'DIRECT-TL-';
 
+/** The address that stock Android gives the owner of a group. */
+export const ANDROID_OWNER_IP = '192.168.49.1';
+
 export function getBandOfFrequency(frequencyMhz: number): Band {
   return frequencyMhz < 4900 ? '2.4' : '5';
 }
@@ -111,6 +114,8 @@ export type SharingBackendEvents = {
  */
 export type SharingBackend = {
   readonly events: EventEmitter<SharingBackendEvents>;
+  /** The endpoint address of exported configurations until a group reports one. */
+  readonly defaultOwnerIp: string;
 
   /** Rejects with WIFI_DISABLED, LOCATION_DISABLED or BAND_UNSUPPORTED. */
   checkRadio(band: Band): Promise<void>;
