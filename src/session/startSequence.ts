@@ -1,0 +1,92 @@
+import {getGroupName} from 'src/settings/groupCredentials';
+import {generateIdentifier} from 'src/storage/identifiers';
+import type {Resource} from 'src/storage/sessionRecord';
+
+import type {SessionRun} from './SessionRun';
+import {STARTING_NOTIFICATION} from './notification';
+import {checkPreconditions} from './preconditions';
+import type {StartProgress} from './session';
+import type {SessionDependencies} from './sessionDependencies';
+
+/**
+ * Takes a session from `starting` to `active`. Rejects at the first failed
+ * step, or at the next step once `run.scope` is closed.
+ */
+export async function runStartSequence(
+  dependencies: SessionDependencies,
+  run: SessionRun,
+): Promise<void> {
+  const {sharing, timer, profiles, secrets, journal} = dependencies;
+  const {scope} = run;
+
+  function showProgress(progress: StartProgress): void {
+    scope.assertOpen();
+    journal.setSession({state: 'starting', progress});
+  }
+
+  function beginAcquiring(
+    step: 'notification' | 'group' | 'tunnel',
+    resources: Resource[],
+  ): Promise<void> {
+    showProgress({step});
+    return journal.claimResources(resources);
+  }
+
+  const id = generateIdentifier(dependencies.getRandomBytes);
+  journal.addDetails({id, startedAt: timer.getTime()});
+  showProgress({step: 'checks'});
+  await profiles.waitForPendingWrites();
+  const profile = profiles.getProfile();
+  await checkPreconditions(dependencies, scope, profile);
+
+  const {settings, identity} = profile;
+  const {band, settingsVersion} = settings;
+  const groupName = getGroupName(settings);
+  scope.assertOpen();
+  journal.addDetails({band, groupName, settingsVersion});
+
+  await beginAcquiring('notification', ['notification']);
+  await scope.runCall('startForeground', () =>
+    sharing.startForeground(STARTING_NOTIFICATION),
+  );
+
+  await run.presharedKeys.loadEnabledKeys((loadedCount, totalCount) =>
+    showProgress({step: 'keys', loadedCount, totalCount}),
+  );
+  const passphrase = await secrets.readSecret(settings.passphraseRef);
+  const privateKey = await secrets.readSecret(identity.privateKeyRef);
+
+  await beginAcquiring('group', ['group']);
+  run.group = await scope.runCall('startGroup', () =>
+    sharing.startGroup(band, groupName, passphrase),
+  );
+  const {ownerIp} = run.group;
+  scope.assertOpen();
+  journal.addDetails({ownerIp});
+  await profiles.update(latest =>
+    latest.ownerIp === ownerIp ? latest : {...latest, ownerIp},
+  );
+
+  await beginAcquiring('tunnel', ['tunnel', 'sockets']);
+  await run.startTunnel({
+    listenAddress: ownerIp,
+    listenPort: settings.tunnelPort,
+    privateKey,
+    serverAddress: identity.serverAddress,
+    tunnelSubnet: identity.tunnelSubnet,
+  });
+  // Clients may have been edited while the tunnel was starting.
+  await run.synchronizePeers();
+  run.applyStats(await scope.runCall('getStats', () => sharing.getStats()));
+
+  scope.assertOpen();
+  journal.setSession({
+    state: 'active',
+    id,
+    band,
+    groupName,
+    group: run.group,
+    startedAt: timer.getTime(),
+    settingsVersion,
+  });
+}
