@@ -6,15 +6,14 @@ import {
   JSONRPCServerAndClient,
 } from 'json-rpc-2.0';
 
-import type {
-  Peer,
-  PeerCounters,
-  TunnelEndpoint,
-  TunnelStats,
-} from 'src/services/sharingBackend';
+import type {EngineStats} from 'src/services/sharing/tunnel/engineMessages';
+import type {Peer, TunnelEndpoint} from 'src/services/sharingBackend';
 import type {Timer} from 'src/services/timer';
 
 const TICK_INTERVAL_MS = 1000;
+
+/** Where the traffic of `addTraffic` comes from. */
+export const PEER_ENDPOINT = '192.168.49.7:51000';
 
 type InMemoryEngineOptions = {
   timer: Timer;
@@ -37,7 +36,7 @@ export class InMemoryEngine {
   isResponsive = true;
 
   private readonly rpc: JSONRPCServerAndClient;
-  private readonly counters = new Map<string, PeerCounters>();
+  private readonly counters = new Map<string, EngineStats['peers'][number]>();
   private uptimeMs = 0;
   private cancelTick: (() => void) | null = null;
 
@@ -83,6 +82,7 @@ export class InMemoryEngine {
     if (counters && this.peers.some(peer => peer.id === peerId)) {
       counters.rxBytes += rxBytes;
       counters.txBytes += txBytes;
+      counters.endpoint = PEER_ENDPOINT;
       counters.lastHandshakeAt ??= this.options.timer.getTime();
     }
   }
@@ -108,7 +108,7 @@ export class InMemoryEngine {
     }
   }
 
-  private getStats(): TunnelStats {
+  private getStats(): EngineStats {
     return {
       uptimeMs: this.uptimeMs,
       peers: [...this.counters.values()],

@@ -4,10 +4,15 @@ import type {BackendStateChange, Group} from 'src/services/sharingBackend';
 import type {Timer} from 'src/services/timer';
 
 import {Operation} from '../Operation';
-import {type GroupObservation, observeGroup} from './observeGroup';
+import {observeGroup} from './observeGroup';
 
 const POLL_INTERVAL_MS = 1000;
 const CHECK_TIMEOUT_MS = 3000;
+
+type GroupStatus =
+  | {kind: 'present'; group: Group}
+  | {kind: 'unidentified' | 'unknown'}
+  | {kind: 'lost'; error: AppError};
 
 /**
  * Reports changes to a started group, and its loss. It polls as well as
@@ -18,8 +23,7 @@ export class GroupMonitor {
   /** True while every check has found the group since its name was last read. */
   isOwnershipKnown = true;
 
-  private isStopped = false;
-  private isChecking = false;
+  private currentCheck: Operation | null = null;
   private cancelPoll: () => void;
   private readonly subscription: {remove(): void};
 
@@ -35,90 +39,80 @@ export class GroupMonitor {
   }
 
   stop(): void {
-    this.isStopped = true;
     this.subscription.remove();
     this.cancelPoll();
+    this.currentCheck = null;
   }
 
+  /** A broadcast starts a check at once; an older check's result is dropped. */
   private readonly runCheck = async (): Promise<void> => {
-    if (this.isChecking) {
-      return;
-    }
-    this.isChecking = true;
     this.cancelPoll();
-    const operation = new Operation(this.timer);
-    const change = await operation
+    const check = new Operation(this.timer);
+    this.currentCheck = check;
+    const status = await check
       .runWithTimeout('checkGroup', CHECK_TIMEOUT_MS, () =>
-        this.detectChange(operation),
+        this.readStatus(check),
       )
-      .catch(() => {
-        // An unanswered query is not a loss, but another group could replace
-        // this one unnoticed.
-        this.isOwnershipKnown = false;
-        return null;
-      });
-    this.isChecking = false;
-    if (this.isStopped) {
-      return;
-    }
-    if (change?.kind === 'failed') {
-      this.stop();
-    } else {
+      .catch((): GroupStatus => ({kind: 'unknown'}));
+    if (this.currentCheck === check) {
       this.cancelPoll = this.timer.schedule(POLL_INTERVAL_MS, this.runCheck);
-    }
-    if (change) {
-      this.emitChange(change);
+      this.applyStatus(status);
     }
   };
 
-  private async detectChange(
-    operation: Operation,
-  ): Promise<BackendStateChange | null> {
-    const observation = await observeGroup(this.nativeModule, operation);
+  private async readStatus(check: Operation): Promise<GroupStatus> {
+    const observation = await observeGroup(this.nativeModule, check);
     if (observation.kind === 'unidentified') {
-      return null;
+      return observation;
     }
-    if (observation.kind === 'own' && this.isSameGroup(observation)) {
-      this.isOwnershipKnown = true;
-      return this.updateGroup(observation);
+    if (observation.kind === 'own') {
+      const {name, frequencyMhz, stationCount} = observation;
+      const ownerIp = observation.ownerIp ?? this.group.ownerIp;
+      // A new address counts as a loss: the tunnel is bound to the old one.
+      if (name === this.name && ownerIp === this.group.ownerIp) {
+        return {kind: 'present', group: {ownerIp, frequencyMhz, stationCount}};
+      }
     }
 
-    this.isOwnershipKnown = false;
-    const radio = await operation.runStep(() =>
-      this.nativeModule.getRadioState(),
-    );
+    const radio = await check.runStep(() => this.nativeModule.getRadioState());
     if (!radio.isWifiEnabled) {
       const error = new AppError('WIFI_DISABLED', 'Wi-Fi was turned off');
-      return {kind: 'failed', error};
+      return {kind: 'lost', error};
     }
     if (observation.kind === 'unknown') {
-      return null;
+      return observation;
     }
     const error = new AppError('GROUP_LOST', 'The group no longer exists');
-    return {kind: 'failed', error};
+    return {kind: 'lost', error};
   }
 
-  /** A new address means a new group: the tunnel is bound to the old one. */
-  private isSameGroup({
-    name,
-    ownerIp,
-  }: Extract<GroupObservation, {kind: 'own'}>): boolean {
-    return (
-      name === this.name && (ownerIp === null || ownerIp === this.group.ownerIp)
-    );
-  }
-
-  private updateGroup({
-    frequencyMhz,
-    stationCount,
-  }: Omit<Group, 'ownerIp'>): BackendStateChange | null {
-    if (
-      frequencyMhz === this.group.frequencyMhz &&
-      stationCount === this.group.stationCount
-    ) {
-      return null;
+  private applyStatus(status: GroupStatus): void {
+    switch (status.kind) {
+      case 'present':
+        this.isOwnershipKnown = true;
+        this.updateGroup(status.group);
+        break;
+      case 'unidentified':
+        break;
+      case 'unknown':
+        // Not a loss, but another group could replace this one unnoticed.
+        this.isOwnershipKnown = false;
+        break;
+      case 'lost':
+        this.isOwnershipKnown = false;
+        this.stop();
+        this.emitChange({kind: 'failed', error: status.error});
+        break;
     }
-    this.group = {...this.group, frequencyMhz, stationCount};
-    return {kind: 'groupChanged', group: this.group};
+  }
+
+  private updateGroup(group: Group): void {
+    if (
+      group.frequencyMhz !== this.group.frequencyMhz ||
+      group.stationCount !== this.group.stationCount
+    ) {
+      this.group = group;
+      this.emitChange({kind: 'groupChanged', group});
+    }
   }
 }

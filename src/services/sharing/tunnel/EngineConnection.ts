@@ -6,17 +6,14 @@ import {
 
 import {AppError} from 'src/services/appError';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
-import type {
-  Peer,
-  TunnelEndpoint,
-  TunnelStats,
-} from 'src/services/sharingBackend';
+import type {Peer, TunnelEndpoint} from 'src/services/sharingBackend';
 
 import type {Operation} from '../Operation';
 import {
+  type EngineStats,
   parseDnsQuery,
   parseEngineError,
-  parseTunnelStats,
+  parseEngineStats,
 } from './engineMessages';
 
 /** The default listener logs whole messages, which can hold DNS names. */
@@ -30,7 +27,7 @@ type EngineRequests = {
 };
 
 type EngineHandlers = {
-  onStatsTick(stats: TunnelStats): void;
+  onStatsTick(stats: EngineStats): void;
   onExit(error: AppError): void;
   resolveDns(query: string): Promise<string>;
 };
@@ -54,7 +51,7 @@ export class EngineConnection {
       SILENT_OPTIONS,
     );
     this.rpc.addMethod('statsTick', params =>
-      handlers.onStatsTick(parseTunnelStats(params)),
+      handlers.onStatsTick(parseEngineStats(params)),
     );
     this.rpc.addMethod('resolveDns', async params => ({
       response: await handlers.resolveDns(parseDnsQuery(params)),

@@ -8,14 +8,14 @@ import type {
   SharingBackendEvents,
   SharingStats,
   TunnelEndpoint,
-  TunnelStats,
 } from 'src/services/sharingBackend';
 import type {Timer} from 'src/services/timer';
 
 import {Operation} from '../Operation';
 import {DnsRelay} from './DnsRelay';
 import {EngineConnection} from './EngineConnection';
-import {parseTunnelStats} from './engineMessages';
+import type {PeerEndpointCache} from './PeerEndpointCache';
+import {type EngineStats, parseEngineStats} from './engineMessages';
 
 type PeerTable = Map<string, {peer: Peer; isEnabled: boolean}>;
 
@@ -34,6 +34,7 @@ export class Tunnel {
     timer: Timer,
     processId: number,
     private readonly events: EventEmitter<SharingBackendEvents>,
+    private readonly endpointCache: PeerEndpointCache,
   ) {
     this.lifetime = new Operation(timer);
     this.dnsRelay = new DnsRelay(nativeModule, timer);
@@ -42,8 +43,10 @@ export class Tunnel {
       processId,
       this.lifetime,
       {
-        onStatsTick: stats =>
-          events.emit('statsTick', this.addDnsCounters(stats)),
+        onStatsTick: stats => {
+          endpointCache.recordEndpoints(stats);
+          events.emit('statsTick', this.addDnsCounters(stats));
+        },
         onExit: error => this.handleExit(error),
         resolveDns: query => this.dnsRelay.resolveQuery(query),
       },
@@ -58,7 +61,13 @@ export class Tunnel {
   ): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await startProcess(this.lifetime);
-      await this.connection.sendRequest('startTunnel', {...endpoint, peers});
+      await this.connection.sendRequest('startTunnel', {
+        ...endpoint,
+        peers: this.endpointCache.addLastEndpoints(
+          endpoint.listenAddress,
+          peers,
+        ),
+      });
       this.lifetime.throwIfCancelled();
       this.peerTable = new Map(
         peers.map(peer => [peer.id, {peer, isEnabled: true}]),
@@ -80,14 +89,14 @@ export class Tunnel {
       if (entry) {
         await this.updatePeer(entry.peer, isEnabled);
       } else if (isEnabled) {
-        throw new AppError('TUNNEL_FAILED', `No peer with id ${id} was saved`);
+        throw new AppError('TUNNEL_FAILED', 'Cannot enable an unsaved peer');
       }
     });
   }
 
   async getStats(): Promise<SharingStats> {
     const result = await this.connection.sendRequest('getStats', {});
-    return this.addDnsCounters(parseTunnelStats(result));
+    return this.addDnsCounters(parseEngineStats(result));
   }
 
   async closeFlows(): Promise<void> {
@@ -132,7 +141,7 @@ export class Tunnel {
     }
   }
 
-  private addDnsCounters(stats: TunnelStats): SharingStats {
+  private addDnsCounters(stats: EngineStats): SharingStats {
     return {...stats, dns: this.dnsRelay.getCounters()};
   }
 }

@@ -10,10 +10,12 @@ import type {
 import type {Timer} from 'src/services/timer';
 
 import {type Operation, createSupersededError} from '../Operation';
+import {PeerEndpointCache} from './PeerEndpointCache';
 import {Tunnel} from './Tunnel';
 
 /** Owns the engine processes: a new one for each tunnel. */
 export class TunnelController {
+  private readonly endpointCache = new PeerEndpointCache();
   private tunnel: Tunnel | null = null;
   private nextProcessId = 1;
   /** An ID stays here until `stopEngine` succeeds, so a retry includes it. */
@@ -27,9 +29,15 @@ export class TunnelController {
 
   startTunnel(endpoint: TunnelEndpoint, peers: Peer[]): Promise<void> {
     this.closeTunnel();
-    const {nativeModule, timer, events} = this;
+    const {nativeModule, timer, events, endpointCache} = this;
     const processId = this.nextProcessId++;
-    this.tunnel = new Tunnel(nativeModule, timer, processId, events);
+    this.tunnel = new Tunnel(
+      nativeModule,
+      timer,
+      processId,
+      events,
+      endpointCache,
+    );
     return this.tunnel.start(endpoint, peers, async operation => {
       // An earlier engine could still hold the port.
       await operation.runStep(() => this.stopProcesses());

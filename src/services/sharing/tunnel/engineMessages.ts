@@ -3,11 +3,16 @@ import {JSONRPCErrorException} from 'json-rpc-2.0';
 import {z} from 'zod';
 
 import {AppError, toAppError} from 'src/services/appError';
-import type {TunnelStats} from 'src/services/sharingBackend';
+import type {PeerCounters, TunnelStats} from 'src/services/sharingBackend';
+
+/** `endpoint` is the peer's address and port in the group, once it is known. */
+export type EngineStats = Omit<TunnelStats, 'peers'> & {
+  peers: (PeerCounters & {endpoint?: string})[];
+};
 
 const counterSchema = z.number().nonnegative();
 
-const tunnelStatsSchema: z.ZodType<TunnelStats> = z.object({
+const engineStatsSchema: z.ZodType<EngineStats> = z.object({
   uptimeMs: counterSchema,
   peers: z.array(
     z.object({
@@ -16,6 +21,7 @@ const tunnelStatsSchema: z.ZodType<TunnelStats> = z.object({
       txBytes: counterSchema,
       lastHandshakeAt: counterSchema.nullable(),
       openFlows: counterSchema,
+      endpoint: z.string().optional(),
     }),
   ),
   drops: z.object({
@@ -47,8 +53,8 @@ function parseMessage<Message>(
   return result.data;
 }
 
-export function parseTunnelStats(value: unknown): TunnelStats {
-  return parseMessage(tunnelStatsSchema, value, 'statistics');
+export function parseEngineStats(value: unknown): EngineStats {
+  return parseMessage(engineStatsSchema, value, 'statistics');
 }
 
 export function parseDnsQuery(value: unknown): string {
