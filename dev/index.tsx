@@ -34,12 +34,12 @@ function LaunchedApp(): ReactElement {
     );
   }
   return (
-    <>
+    <View style={styles.fill}>
       {app.systemUi && <SystemStrip systemUi={app.systemUi} />}
-      <View testID="app" style={styles.app}>
+      <View testID="app" style={styles.fill}>
         <App runtime={app.runtime} />
       </View>
-    </>
+    </View>
   );
 }
 
@@ -57,7 +57,7 @@ function DevRoot(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  app: {flex: 1},
+  fill: {flex: 1},
   message: {padding: 24},
 });
 

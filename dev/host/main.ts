@@ -9,6 +9,7 @@ import {type EngineBuild, startControlServer} from './controlServer';
 import {parsePort, parseTunnelAddress} from './options';
 
 const DEV_DIRECTORY = path.resolve(__dirname, '..');
+const PARENT_POLL_INTERVAL_MS = 500;
 
 /** Expo would move to another port, whose pages the control socket refuses. */
 async function assertPortIsFree(port: number): Promise<void> {
@@ -37,6 +38,16 @@ async function prepareEngine(tunnelAddress: string): Promise<EngineBuild> {
   }
 }
 
+/** npm passes a signal only to its shell, which dies without passing it on. */
+function exitWithParent(): void {
+  const parentProcessId = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentProcessId) {
+      process.kill(process.pid, 'SIGTERM');
+    }
+  }, PARENT_POLL_INTERVAL_MS);
+}
+
 /** Resolves Expo's exit status. */
 async function runExpo(args: string[], controlPort: number): Promise<number> {
   const expo = fork(
@@ -60,6 +71,7 @@ async function runDevCommand(args: string[]): Promise<number> {
     process.env.TETHERLINE_TUNNEL_ADDRESS,
   );
   await assertPortIsFree(pagePort);
+  exitWithParent();
   const controlServer = await startControlServer({
     pagePort,
     tunnelAddress,
