@@ -2,6 +2,7 @@ import {selectClients} from 'src/redux/clientSelectors';
 import type {RootState} from 'src/redux/store';
 import {type Runtime, createRuntime} from 'src/runtime/createRuntime';
 import type {Client} from 'src/storage/profile';
+import type {Resource} from 'src/storage/sessionRecord';
 
 import {
   type StandInServices,
@@ -75,6 +76,13 @@ export class TestPhone {
   listPeerAddresses(): string[] {
     const peers = this.services.sharing.tunnel?.listEnabledPeers() ?? [];
     return peers.map(peer => peer.tunnelAddress);
+  }
+
+  listHeldResources(): Resource[] {
+    const {sharing} = this.services;
+    return (['tunnel', 'group', 'notification'] as const).filter(
+      resource => sharing[resource] !== null,
+    );
   }
 
   addClient(name: string): Promise<string> {

@@ -101,7 +101,9 @@ function toLimitField(
     : {isEnabled: true, amount: String(amount), unit: 'small'};
 }
 
-export function toLimitsForm(client: Client): LimitsForm {
+export function toLimitsForm(
+  client: Pick<Client, keyof LimitsForm>,
+): LimitsForm {
   return {
     speedLimitBitsPerSecond: toLimitField(
       client.speedLimitBitsPerSecond,
