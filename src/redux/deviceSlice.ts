@@ -1,5 +1,6 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
+import type {ErrorCode} from 'src/services/appError';
 import type {
   BatteryUsage,
   PermissionStatuses,
@@ -10,12 +11,15 @@ export type DeviceState = {
   permissions: PermissionStatuses;
   batteryUsage: BatteryUsage;
   upstream: Upstream | null;
+  /** Why the radio could not host the group at the last check, if it could not. */
+  radioErrorCode: ErrorCode | null;
 };
 
 const initialState: DeviceState = {
   permissions: {wifi: 'undetermined', notifications: 'undetermined'},
   batteryUsage: 'optimized',
   upstream: null,
+  radioErrorCode: null,
 };
 
 export const deviceSlice = createSlice({

@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {getEndpoint} from 'src/clients/configuration';
+import type {Snapshot} from 'src/diagnostics/snapshot';
 import type {Upstream} from 'src/services/sharingBackend';
 import {
   type Session,
@@ -48,6 +49,16 @@ export const selectAreSettingsLocked = (state: RootState): boolean =>
 
 export const selectCanErase = (state: RootState): boolean =>
   !mayEngineBeRunning(state.session);
+
+export const selectSnapshot = createSelector(
+  [selectDevice, selectSession, selectTraffic, selectProfile],
+  (device, session, traffic, profile): Snapshot => ({
+    ...device,
+    session,
+    traffic,
+    profile,
+  }),
+);
 
 /** Chooses the navigator. */
 export type AppPhase = 'launch' | 'permissions' | 'main';

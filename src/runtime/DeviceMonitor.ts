@@ -1,11 +1,13 @@
 import {updateDevice} from 'src/redux/deviceSlice';
+import {selectSettings} from 'src/redux/selectors';
 import type {AppStore} from 'src/redux/store';
+import {toAppError} from 'src/services/appError';
 import type {
   PermissionName,
   PlatformServices,
 } from 'src/services/platformServices';
 
-/** Keeps the store's permissions and battery setting current. */
+/** Keeps the store's permissions, battery setting and radio state current. */
 export class DeviceMonitor {
   constructor(
     private readonly services: PlatformServices,
@@ -27,6 +29,15 @@ export class DeviceMonitor {
       this.services.device.getBatteryUsage(),
     ]);
     this.store.dispatch(updateDevice({permissions, batteryUsage}));
+  }
+
+  async refreshRadio(): Promise<void> {
+    const {band} = selectSettings(this.store.getState());
+    const radioErrorCode = await this.services.sharing.checkRadio(band).then(
+      () => null,
+      (error: unknown) => toAppError(error).code,
+    );
+    this.store.dispatch(updateDevice({radioErrorCode}));
   }
 
   async requestPermission(name: PermissionName): Promise<void> {

@@ -1,0 +1,186 @@
+import type {Band, DropCounters} from 'src/services/sharingBackend';
+
+type Explanation = {title: string; message: string};
+
+export const diagnosticsText = {
+  title: 'Diagnostics',
+  phoneSection: 'This phone',
+  clientsSection: 'Clients',
+  dropsSection: 'Traffic that wasn’t forwarded',
+  dropsHint: 'Counted while sharing. Some of this is normal.',
+  noClients: 'No clients yet',
+  noClientsHint: 'Add one for each device that should go online.',
+  allClear: {
+    title: 'This phone looks fine',
+    message: 'If a device is offline, look for it under Clients below.',
+  },
+  attention: (count: number): Explanation => ({
+    title: count === 1 ? '1 thing to check' : `${count} things to check`,
+    message: 'This page updates as you fix them.',
+  }),
+  statuses: {
+    ok: 'OK',
+    inactive: 'Not checked',
+    warning: 'Warning',
+    problem: 'Problem',
+  },
+  fixes: {
+    app: 'Open app settings',
+    notifications: 'Open notification settings',
+    wifi: 'Open Wi-Fi settings',
+    location: 'Open location settings',
+    network: 'Open network settings',
+    vpn: 'Open VPN settings',
+    battery: 'Open battery settings',
+    home: 'Go to Home',
+    settings: 'Change the band',
+  },
+  shareReport: 'Share report',
+  reportTitle: 'Report',
+  reportHint:
+    'This is the whole report. It holds no keys, passphrase, client names or sites.',
+  share: 'Share',
+};
+
+export const checkText = {
+  permissionsGranted: {
+    title: 'Permissions are granted',
+    message:
+      'Tetherline can create its Wi-Fi network and show its notification.',
+  },
+  wifiPermissionMissing: {
+    title: 'The Wi-Fi permission is missing',
+    message:
+      'Allow Nearby devices, or precise Location on Android 12 and older.',
+  },
+  notificationsMissing: {
+    title: 'Notifications are turned off',
+    message:
+      'Sharing needs its notification for the status and the Stop button.',
+  },
+  batteryUnrestricted: {
+    title: 'Battery use is unrestricted',
+    message: 'Sharing can continue with the screen off.',
+  },
+  batteryOptimized: {
+    title: 'Battery use is optimised',
+    message:
+      'Some phones then stop sharing when the screen is off. Choose Unrestricted.',
+  },
+  batteryRestricted: {
+    title: 'Battery use is restricted',
+    message:
+      'Android stops sharing when you leave the app. Choose Unrestricted.',
+  },
+  groupOff: {
+    title: 'Sharing is off',
+    message: 'Devices can join once you press Start.',
+  },
+  groupChanging: {
+    title: 'Sharing is starting or stopping',
+    message: 'This takes a few seconds.',
+  },
+  groupLeftBehind: {
+    title: 'Sharing didn’t fully stop',
+    message: 'Retry the cleanup on Home before you start again.',
+  },
+  groupOn: (
+    band: Band,
+    frequencyMhz: number,
+    stationCount: number,
+  ): Explanation => ({
+    title: `The Wi-Fi network is on ${band} GHz`,
+    message: `${frequencyMhz} MHz · ${stationCount === 1 ? '1 device has' : `${stationCount} devices have`} joined.`,
+  }),
+  groupEmptyOn5Ghz: {
+    title: 'No device has joined on 5 GHz',
+    message:
+      'If a device can’t see the network, stop sharing and choose 2.4 GHz.',
+  },
+  tunnelsMissing: (count: number): Explanation => ({
+    title:
+      count === 1
+        ? '1 device is on the Wi-Fi without a tunnel'
+        : `${count} devices are on the Wi-Fi without a tunnel`,
+    message:
+      'Joining isn’t enough. Turn on the tunnel in WireGuard on the device.',
+  }),
+  upstreamOnline: {
+    cellular: {
+      title: 'The phone is online',
+      message: 'Clients use its mobile data.',
+    },
+    wifi: {
+      title: 'The phone is online',
+      message: 'Clients use its Wi-Fi connection.',
+    },
+    other: {
+      title: 'The phone is online',
+      message: 'Clients use its connection.',
+    },
+  },
+  upstreamMissing: {
+    title: 'No internet upstream',
+    message: 'Turn on mobile data, or connect this phone to a Wi-Fi network.',
+  },
+  vpnOff: {
+    title: 'No VPN on this phone',
+    message: 'Nothing diverts the traffic of your clients.',
+  },
+  vpnOn: {
+    title: 'A VPN is on',
+    message:
+      'It can block your clients. Exclude Tetherline in the VPN app, or turn the VPN off.',
+  },
+  dnsUnused: {
+    title: 'No name lookups yet',
+    message: 'They are counted once a client opens a site.',
+  },
+  dnsWorking: (failureCount: number, queryCount: number): Explanation => ({
+    title: 'Name lookups work',
+    message: `${failureCount} of ${queryCount} failed.`,
+  }),
+  dnsFailing: (failureCount: number, queryCount: number): Explanation => ({
+    title: 'Name lookups are failing',
+    message: `${failureCount} of ${queryCount} failed. Check this phone’s connection and its Private DNS setting.`,
+  }),
+};
+
+export const clientCheckText = {
+  neverConnected: 'No handshake yet',
+  lastHandshake: (elapsed: string): string => `Handshake ${elapsed}`,
+  advice: {
+    connected: 'Connected.',
+    ready: 'Can connect once sharing is on.',
+    disabled: 'Turned off. Turn it on to let it connect.',
+    paused: 'Paused at its data limit. Resume it to continue.',
+    needsConfiguration: 'Needs its new configuration.',
+    offline: 'Offline. Join the Wi-Fi network, then turn on its tunnel.',
+  },
+};
+
+export const dropText: Record<keyof DropCounters, Explanation> = {
+  icmpPacketCount: {
+    title: 'Ping',
+    message: 'Ping never works through Tetherline. Open a website to test.',
+  },
+  ipv6PacketCount: {
+    title: 'IPv6',
+    message: 'Only IPv4 is shared. Apps switch to it by themselves.',
+  },
+  unsupportedProtocolCount: {
+    title: 'Other protocols',
+    message:
+      'Only TCP and UDP are shared. Set an older VPN to use one of them.',
+  },
+  blockedDestinationCount: {
+    title: 'Blocked addresses',
+    message:
+      'Clients can’t reach this phone, each other, or printers and TVs by broadcast.',
+  },
+  refusedFlowCount: {
+    title: 'Too many connections',
+    message:
+      'A client hit its connection limit. Close torrent or scanning apps on it.',
+  },
+};
