@@ -81,6 +81,14 @@ export class Client implements SocketSource {
     return this.host.sockets.bindUdp({address: this.identity.tunnelAddress});
   }
 
+  /** Lets the client send to 127.0.0.0/8 through its tunnel. */
+  async routeLoopbackToTunnel(): Promise<void> {
+    await this.host.runScript(`
+      ip address delete 127.0.0.1/8 dev lo
+      sysctl -q net.ipv4.conf.${this.tunnel.name}.route_localnet=1
+    `);
+  }
+
   /** The client's own count of bytes received from the phone. */
   async getReceivedBytes(): Promise<number> {
     const transfer = await this.host.runScript(

@@ -7,7 +7,11 @@ import {
 import type {ChildProcess} from 'node:child_process';
 import {createInterface} from 'node:readline';
 
-import type {Peer, TunnelStats} from 'src/services/sharingBackend';
+import type {
+  Peer,
+  TunnelEndpoint,
+  TunnelStats,
+} from 'src/services/sharingBackend';
 
 import type {Host} from './Host';
 import {
@@ -17,8 +21,18 @@ import {
   TUNNEL_SUBNET,
 } from './addresses';
 
+export function createTunnelEndpoint(privateKey: string): TunnelEndpoint {
+  return {
+    listenAddress: GROUP_OWNER_ADDRESS,
+    listenPort: TUNNEL_PORT,
+    privateKey,
+    serverAddress: TUNNEL_SERVER_ADDRESS,
+    tunnelSubnet: TUNNEL_SUBNET,
+  };
+}
+
 /** Keeps the protocol's fields, so that a private key never reaches the engine. */
-function pickPeerFields(peer: Peer): Peer {
+export function pickPeerFields(peer: Peer): Peer {
   const {id, publicKey, presharedKey, tunnelAddress} = peer;
   const {rateLimitBitsPerSecond} = peer;
   return {id, publicKey, presharedKey, tunnelAddress, rateLimitBitsPerSecond};
@@ -69,11 +83,7 @@ export class Engine {
 
   async startTunnel(privateKey: string, peers: Peer[]): Promise<void> {
     await this.rpc.request('startTunnel', {
-      listenAddress: GROUP_OWNER_ADDRESS,
-      listenPort: TUNNEL_PORT,
-      privateKey,
-      serverAddress: TUNNEL_SERVER_ADDRESS,
-      tunnelSubnet: TUNNEL_SUBNET,
+      ...createTunnelEndpoint(privateKey),
       peers: peers.map(pickPeerFields),
     });
   }

@@ -52,7 +52,7 @@ export class Host {
   }
 
   /** A command prefix that enters the namespace and keeps the process ID. */
-  get commandPrefix(): string[] {
+  private get commandPrefix(): string[] {
     return [
       ...['nsenter', `--target=${this.pid}`, '--net', '--mount'],
       ...['env', `--chdir=${REPOSITORY_DIRECTORY}`],
@@ -62,7 +62,11 @@ export class Host {
 
   spawn(command: string[], options: SpawnOptions = {}): ChildProcess {
     const [executable, ...args] = [...this.commandPrefix, ...command];
-    const child = spawn(executable!, args, options);
+    return this.adoptProcess(spawn(executable!, args, options));
+  }
+
+  /** Ends `child` when this host closes. */
+  adoptProcess(child: ChildProcess): ChildProcess {
     this.children.add(child);
     return child.once('exit', () => this.children.delete(child));
   }
@@ -74,17 +78,34 @@ export class Host {
 
   /** Writes a file to the private /run and returns its path on this host. */
   writeFile(name: string, content: string, mode: number = 0o600): string {
-    writeFileSync(`/proc/${this.pid}/root/run/${name}`, content, {mode});
+    writeFileSync(this.getOutsidePath(name), content, {mode});
     return `/run/${name}`;
   }
 
   hasFile(name: string): boolean {
-    return existsSync(`/proc/${this.pid}/root/run/${name}`);
+    return existsSync(this.getOutsidePath(name));
+  }
+
+  /**
+   * Returns the path of a script that runs `executable` on this host, for
+   * libraries that start a process themselves.
+   */
+  createLauncher(executable: string): string {
+    const name = `${path.basename(executable)}-launcher`;
+    const command = [...this.commandPrefix, executable]
+      .map(argument => `'${argument.replaceAll("'", `'"'"'`)}'`)
+      .join(' ');
+    this.writeFile(name, `#!/bin/sh\nexec ${command} "$@"\n`, 0o700);
+    return this.getOutsidePath(name);
   }
 
   async close(): Promise<void> {
     this.sockets.closeAll();
     await Promise.all([...this.children].map(killProcess));
     await killProcess(this.namespaceProcess);
+  }
+
+  private getOutsidePath(name: string): string {
+    return `/proc/${this.pid}/root/run/${name}`;
   }
 }

@@ -1,5 +1,6 @@
 import type {Host} from './Host';
 import type {Testbed} from './Testbed';
+import {readPacketCount} from './packetFilter';
 import {waitUntil} from './waitUntil';
 
 export const CONGESTION_CONTROLS = ['cubic', 'bbr'] as const;
@@ -20,15 +21,20 @@ export async function setLinkRate(
   await radio.runScript(`tc qdisc replace dev to-phone ${qdisc}`);
 }
 
-async function dropFrames(radio: Host, match: string): Promise<void> {
-  await radio.runScript(`nft -f - <<EOF
-    table bridge loss {
+async function addLossRules(radio: Host, rules: string): Promise<void> {
+  const file = radio.writeFile(
+    'loss.nft',
+    `table bridge loss {
+      set outage { type ether_type; flags dynamic, timeout; }
+      chain both_directions { ${rules}; }
       chain forward {
         type filter hook forward priority 0
-        iifname to-phone ether type ip ${match} counter drop
-        oifname to-phone ether type ip ${match} counter drop
+        iifname to-phone meta protocol ip jump both_directions
+        oifname to-phone meta protocol ip jump both_directions
       }
-    }\nEOF`);
+    }`,
+  );
+  await radio.runScript(`nft -f ${file}`);
 }
 
 /** Drops `percent` of the packets at random in each direction. */
@@ -36,25 +42,24 @@ export function addRandomLoss(
   {radio}: Testbed,
   percent: number,
 ): Promise<void> {
-  return dropFrames(radio, `numgen random mod 100 < ${percent}`);
+  return addLossRules(radio, `numgen random mod 100 < ${percent} counter drop`);
 }
 
-/** Drops the last `burstLength` of every `period` packets in each direction. */
+/** After every `periodPackets` packets, drops everything for `outageMs`. */
 export function addBurstLoss(
   {radio}: Testbed,
-  burstLength: number,
-  period: number,
+  periodPackets: number,
+  outageMs: number,
 ): Promise<void> {
-  const firstDroppedIndex = period - burstLength;
-  return dropFrames(radio, `numgen inc mod ${period} >= ${firstDroppedIndex}`);
+  return addLossRules(
+    radio,
+    `meta protocol @outage counter drop
+    numgen inc mod ${periodPackets} ${periodPackets - 1} add @outage { meta protocol timeout ${outageMs}ms }`,
+  );
 }
 
-export async function countLostPackets({radio}: Testbed): Promise<number> {
-  const rules = await radio.runScript('nft list table bridge loss');
-  return [...rules.matchAll(/packets (\d+)/g)].reduce(
-    (sum, [, packetCount]) => sum + Number(packetCount),
-    0,
-  );
+export function countLostPackets({radio}: Testbed): Promise<number> {
+  return readPacketCount(radio, 'bridge loss');
 }
 
 /**

@@ -1,4 +1,5 @@
 import {createHash} from 'node:crypto';
+import {once} from 'node:events';
 import type net from 'node:net';
 import {buffer} from 'node:stream/consumers';
 
@@ -90,4 +91,25 @@ export function openEchoFlows(
     await exchangeMessage(socket, 'open');
     return socket;
   });
+}
+
+export type Connection = {clientSocket: net.Socket; serverSocket: net.Socket};
+
+/** Connects `client` to a new server and returns both ends. */
+export async function openConnection(
+  client: SocketSource,
+  internet: Host,
+): Promise<Connection> {
+  const endpoint = allocateServerEndpoint();
+  const server = await internet.sockets.listenTcp(endpoint, () => {});
+  const [[serverSocket], clientSocket] = await Promise.all([
+    once(server, 'connection'),
+    client.connectTcp(endpoint),
+  ]);
+  return {clientSocket, serverSocket};
+}
+
+/** The code of the error that closed `socket`, such as ECONNRESET. */
+export function getErrorCode(socket: net.Socket): string | undefined {
+  return (socket.errored as NodeJS.ErrnoException | null)?.code;
 }

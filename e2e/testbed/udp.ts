@@ -51,3 +51,15 @@ export async function exchangeDatagram(
   ]);
   return reply.payload;
 }
+
+/** Sends from `client` to `server` and returns the source that `server` sees. */
+export async function getMappedEndpoint(
+  client: dgram.Socket,
+  server: dgram.Socket,
+): Promise<Endpoint> {
+  const [{sender}] = await Promise.all([
+    receiveDatagram(server),
+    sendDatagram(client, server.address(), 'probe'),
+  ]);
+  return sender;
+}
