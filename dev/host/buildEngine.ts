@@ -32,7 +32,7 @@ export async function buildEngine(signal?: AbortSignal): Promise<string> {
       },
     );
   } catch (error) {
-    const lastLine = String(error).trim().split('\n').at(-1);
+    const lastLine = String(error).trim().split('\n').at(-1)?.trim();
     throw new Error(`The engine does not build here (${lastLine})`);
   }
   return EXECUTABLE_PATH;

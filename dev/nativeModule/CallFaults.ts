@@ -16,6 +16,8 @@ export type CallFault =
   | {kind: 'hang'}
   /** The call has its effect and never settles. */
   | {kind: 'loseResult'}
+  /** The call has its effect at once and settles after `delayMs`. */
+  | {kind: 'delayResult'; delayMs: number}
   /** The call has its effect and settles after `delayMs`. */
   | {kind: 'delay'; delayMs: number};
 
@@ -25,6 +27,9 @@ export function createPendingPromise(): Promise<never> {
 
 /** Faults for the next calls of each native method, one fault a call. */
 export class CallFaults {
+  /** Precedes every call, so that events can fall between two calls. */
+  latencyMs = 0;
+
   private readonly queues = new Map<AsyncMethodName, CallFault[]>();
 
   constructor(private readonly timer: Timer) {}
@@ -45,6 +50,9 @@ export class CallFaults {
     call: () => Result | Promise<Result>,
   ): Promise<Result> {
     const fault = this.queues.get(methodName)?.shift();
+    if (this.latencyMs > 0) {
+      await delay(this.timer, this.latencyMs);
+    }
     switch (fault?.kind) {
       case undefined:
         return call();
@@ -55,6 +63,11 @@ export class CallFaults {
       case 'loseResult':
         await call();
         return createPendingPromise();
+      case 'delayResult': {
+        const result = await call();
+        await delay(this.timer, fault.delayMs);
+        return result;
+      }
       case 'delay':
         await delay(this.timer, fault.delayMs);
         return call();

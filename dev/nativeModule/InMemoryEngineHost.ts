@@ -11,6 +11,8 @@ export class InMemoryEngineHost implements EngineHost {
   readonly processes = new Map<number, InMemoryEngine>();
   /** Ports that other programs hold. */
   readonly occupiedPorts = new Set<number>();
+  /** How long a line takes to reach an engine. */
+  latencyMs = 0;
 
   constructor(private readonly timer: Timer) {}
 
@@ -33,7 +35,12 @@ export class InMemoryEngineHost implements EngineHost {
   }
 
   writeEngineLine(processId: number, line: string): void {
-    this.processes.get(processId)?.receiveLine(line);
+    const engine = this.processes.get(processId);
+    if (this.latencyMs > 0) {
+      this.timer.schedule(this.latencyMs, () => engine?.receiveLine(line));
+    } else {
+      engine?.receiveLine(line);
+    }
   }
 
   async stopEngine(processId: number): Promise<void> {

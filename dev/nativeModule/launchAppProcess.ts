@@ -96,6 +96,7 @@ export function launchAppProcess(phone: SimulatedPhone): AppProcess {
     isAlive = false;
     timerCancellers.forEach(cancelTimer => cancelTimer());
     engineProcessIds.forEach(processId => void engines.stopEngine(processId));
+    phone.consumeStartRequest();
     service.stop();
     radio.closeChannel();
   }

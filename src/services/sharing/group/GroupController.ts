@@ -54,6 +54,9 @@ export class GroupController {
   }
 
   async removeGroup(): Promise<void> {
+    // Without a start in this process, this is the recovery of an earlier one,
+    // which may have died while its group was forming.
+    this.isLateGroupPossible ||= this.latestStart === null;
     const isOwnershipKnown = this.monitor?.isOwnershipKnown;
     this.supersedeStart();
     const operation = new Operation(this.timer);

@@ -178,6 +178,26 @@ describe('a late group', () => {
     expect(radio.removedGroupNames).toEqual([GROUP_NAME]);
   });
 
+  it('is removed after the process that requested it has died', async () => {
+    const {radio, timer, removeGroup} = createFixture();
+    radio.createGroup(GROUP_NAME, PASSPHRASE, '2.4');
+    await removeGroup();
+    await timer.advanceTime(3000);
+    expect(radio.removedGroupNames).toEqual([GROUP_NAME]);
+  });
+
+  it('is removed once Android reveals its name, however long that takes', async () => {
+    const {radio, timer, beginStart, removeGroup} = createFixture();
+    void beginStart();
+    await timer.advanceTime(100);
+    radio.isGroupReadable = false;
+    await removeGroup();
+    await timer.advanceTime(2 * LATE_GROUP_WATCH_MS);
+    radio.isGroupReadable = true;
+    await timer.advanceTime(3000);
+    expect(radio.removedGroupNames).toEqual([GROUP_NAME]);
+  });
+
   it('is not taken for the group of a newer start', async () => {
     const {radio, timer, beginStart, startGroup, removeGroup} = createFixture();
     void beginStart('old passphrase');

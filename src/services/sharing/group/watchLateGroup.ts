@@ -20,32 +20,37 @@ export function watchLateGroup(
   timer: Timer,
   onFinished: () => void,
 ): () => void {
+  let remainingPollCount = LATE_GROUP_WATCH_MS / POLL_INTERVAL_MS;
   let isStopped = false;
   let removal: Operation | null = null;
   let cancelPoll = timer.schedule(POLL_INTERVAL_MS, removeLateGroup);
-  const cancelDeadline = timer.schedule(LATE_GROUP_WATCH_MS, () => {
-    stopWatch();
-    onFinished();
-  });
 
   async function removeLateGroup(): Promise<void> {
     const operation = new Operation(timer);
     removal = operation;
-    await operation
-      .runWithTimeout('removeLateGroup', REMOVAL_TIMEOUT_MS, () =>
-        removeOwnGroup(nativeModule, operation),
-      )
-      // No caller is waiting, and the next poll tries again.
-      .catch(() => {});
-    if (!isStopped) {
+    try {
+      await operation.runWithTimeout(
+        'removeLateGroup',
+        REMOVAL_TIMEOUT_MS,
+        () => removeOwnGroup(nativeModule, operation),
+      );
+      remainingPollCount--;
+    } catch {
+      // A failed poll does not count, so the watch outlasts a hidden name.
+    }
+    if (isStopped) {
+      return;
+    }
+    if (remainingPollCount > 0) {
       cancelPoll = timer.schedule(POLL_INTERVAL_MS, removeLateGroup);
+    } else {
+      onFinished();
     }
   }
 
   function stopWatch(): void {
     isStopped = true;
     cancelPoll();
-    cancelDeadline();
     removal?.cancel(createSupersededError('GROUP_FAILED', 'removeLateGroup'));
   }
 
