@@ -73,12 +73,15 @@ describe('while sharing', () => {
     expect(getCheck('dns')?.status).toBe('warning');
   });
 
-  test('a check that needs attention comes first', async () => {
+  test('restricted battery use leads to battery settings', async () => {
     phone.services.device.batteryUsage = 'restricted';
 
     await phone.runtime.deviceMonitor.refreshDevice();
 
-    expect(listChecks()[0]).toMatchObject({id: 'battery', fix: 'battery'});
+    expect(getCheck('battery')).toMatchObject({
+      status: 'problem',
+      fix: 'battery',
+    });
   });
 
   test('revoked notifications lead to their settings', async () => {

@@ -64,7 +64,7 @@ function checkActiveGroup({frequencyMhz, stationCount}: Group): Finding {
 
 function checkStoppedGroup(errorCode: ErrorCode | null): Finding {
   return errorCode === null
-    ? {status: 'inactive', ...checkText.groupOff, fix: 'home'}
+    ? {status: 'inactive', ...checkText.groupOff}
     : {
         status: 'problem',
         ...errorText[errorCode],
@@ -142,14 +142,9 @@ export function needsAttention({status}: Check): boolean {
   return status === 'warning' || status === 'problem';
 }
 
-/** Returns the checks that apply, with those that need attention first. */
 export function runChecks(snapshot: Snapshot): Check[] {
-  const checks = (Object.keys(CHECKS) as Check['id'][]).flatMap(id => {
+  return (Object.keys(CHECKS) as Check['id'][]).flatMap(id => {
     const finding = CHECKS[id](snapshot);
     return finding ? [{id, ...finding}] : [];
   });
-  return [
-    ...checks.filter(needsAttention),
-    ...checks.filter(check => !needsAttention(check)),
-  ];
 }

@@ -8,37 +8,24 @@ export const diagnosticsText = {
   clientsSection: 'Clients',
   dropsSection: 'Traffic that wasn’t forwarded',
   dropsHint: 'Counted while sharing. Some of this is normal.',
-  noClients: 'No clients yet',
-  noClientsHint: 'Add one for each device that should go online.',
+  noClients: {
+    title: 'Add a client',
+    caption: 'Each device needs one to go online.',
+  },
   allClear: {
-    title: 'This phone looks fine',
+    title: 'No problem found on this phone',
     message: 'If a device is offline, look for it under Clients below.',
   },
-  attention: (count: number): Explanation => ({
-    title: count === 1 ? '1 thing to check' : `${count} things to check`,
-    message: 'This page updates as you fix them.',
-  }),
-  statuses: {
-    ok: 'OK',
-    inactive: 'Not checked',
-    warning: 'Warning',
-    problem: 'Problem',
-  },
-  fixes: {
-    app: 'Open app settings',
-    notifications: 'Open notification settings',
-    wifi: 'Open Wi-Fi settings',
-    location: 'Open location settings',
-    network: 'Open network settings',
-    vpn: 'Open VPN settings',
-    battery: 'Open battery settings',
-    home: 'Go to Home',
-    settings: 'Change the band',
-  },
+  openHome: 'Go to Home',
+  changeBand: 'Change the band',
+  openGuide: 'Open its setup steps',
+  labelOpenGuide: (name: string): string => `Open its setup steps: ${name}`,
   shareReport: 'Share report',
   reportTitle: 'Report',
-  reportHint:
-    'This is the whole report. It holds no keys, passphrase, client names or sites.',
+  reportNotice: {
+    title: 'This is all that will be shared',
+    message: 'It holds no keys, passphrase, client names or sites.',
+  },
   share: 'Share',
 };
 
@@ -63,7 +50,7 @@ export const checkText = {
     message: 'Sharing can continue with the screen off.',
   },
   batteryOptimized: {
-    title: 'Battery use is optimised',
+    title: 'Battery use is optimized',
     message:
       'Some phones then stop sharing when the screen is off. Choose Unrestricted.',
   },
@@ -144,19 +131,6 @@ export const checkText = {
     title: 'Name lookups are failing',
     message: `${failureCount} of ${queryCount} failed. Check this phone’s connection and its Private DNS setting.`,
   }),
-};
-
-export const clientCheckText = {
-  neverConnected: 'No handshake yet',
-  lastHandshake: (elapsed: string): string => `Handshake ${elapsed}`,
-  advice: {
-    connected: 'Connected.',
-    ready: 'Can connect once sharing is on.',
-    disabled: 'Turned off. Turn it on to let it connect.',
-    paused: 'Paused at its data limit. Resume it to continue.',
-    needsConfiguration: 'Needs its new configuration.',
-    offline: 'Offline. Join the Wi-Fi network, then turn on its tunnel.',
-  },
 };
 
 export const dropText: Record<keyof DropCounters, Explanation> = {
