@@ -16,8 +16,9 @@ const (
 
 	// A send buffer bounds the data in flight, and so the queue that a download
 	// builds in front of the radio, where calls wait behind it.
-	sendBufferDuration    = 20 * time.Millisecond
-	receiveBufferDuration = 200 * time.Millisecond
+	sendBufferDuration         = 20 * time.Millisecond
+	realtimeSendBufferDuration = 2 * time.Millisecond
+	receiveBufferDuration      = 200 * time.Millisecond
 
 	// quotaShareDivisor makes buffers grow less as the quota runs out, so that
 	// the first flows cannot take all of it.
@@ -25,14 +26,14 @@ const (
 	bufferIdleTimeout = 5 * time.Second
 )
 
-// A flowBuffer sizes one netstack buffer of a TCP flow to hold targetDuration
-// of that flow's traffic. Every byte above minSize is charged to a quota.
+// A flowBuffer sizes one netstack buffer of a TCP flow to hold a target
+// duration of that flow's traffic. Every byte above minSize is charged to a quota.
 type flowBuffer struct {
-	quota          *quota.Quota
-	minSize        int
-	maxSize        int
-	targetDuration time.Duration
-	applySize      func(size int)
+	quota             *quota.Quota
+	minSize           int
+	maxSize           int
+	getTargetDuration func() time.Duration
+	applySize         func(size int)
 	// isWithinSize reports whether the buffered data fits the applied size.
 	isWithinSize func() bool
 
@@ -46,25 +47,32 @@ type flowBuffer struct {
 	isReleased      bool
 }
 
-func newSendBuffer(client *clientStream, bufferBytes *quota.Quota) *flowBuffer {
+func newSendBuffer(client *clientStream, peer *Peer) *flowBuffer {
+	baseRTT := peer.updateBaseRTT(client.handshakeRTT)
 	return initFlowBuffer(&flowBuffer{
-		quota:          bufferBytes,
-		minSize:        minSendBufferSize,
-		maxSize:        maxSendBufferSize,
-		targetDuration: sendBufferDuration + 3*client.handshakeRTT,
-		applySize:      func(size int) { client.endpoint.SocketOptions().SetSendBufferSize(int64(size), true) },
-		isWithinSize:   client.isWritable,
+		quota:   peer.bufferBytes,
+		minSize: minSendBufferSize,
+		maxSize: maxSendBufferSize,
+		getTargetDuration: func() time.Duration {
+			// The netstack refills a buffer when half is empty, hence two round trips.
+			if peer.forwarder.HasRealtimeTraffic() {
+				return 2*baseRTT + realtimeSendBufferDuration
+			}
+			return 2*baseRTT + sendBufferDuration
+		},
+		applySize:    func(size int) { client.endpoint.SocketOptions().SetSendBufferSize(int64(size), true) },
+		isWithinSize: client.isWritable,
 	})
 }
 
-func newReceiveBuffer(client *clientStream, bufferBytes *quota.Quota) *flowBuffer {
+func newReceiveBuffer(client *clientStream, peer *Peer) *flowBuffer {
 	return initFlowBuffer(&flowBuffer{
-		quota:          bufferBytes,
-		minSize:        minReceiveBufferSize,
-		maxSize:        maxReceiveBufferSize,
-		targetDuration: receiveBufferDuration,
-		applySize:      func(size int) { client.endpoint.SocketOptions().SetReceiveBufferSize(int64(size), true) },
-		isWithinSize:   func() bool { return client.countUnreadBytes() < minReceiveBufferSize },
+		quota:             peer.bufferBytes,
+		minSize:           minReceiveBufferSize,
+		maxSize:           maxReceiveBufferSize,
+		getTargetDuration: func() time.Duration { return receiveBufferDuration },
+		applySize:         func(size int) { client.endpoint.SocketOptions().SetReceiveBufferSize(int64(size), true) },
+		isWithinSize:      func() bool { return client.countUnreadBytes() < minReceiveBufferSize },
 	})
 }
 
@@ -93,9 +101,11 @@ func (b *flowBuffer) recordTransfer(byteCount int) {
 	}
 	now := time.Now()
 	elapsed := max(now.Sub(b.periodStartedAt), time.Microsecond)
-	targetSize := int(int64(b.periodByteCount) * int64(b.targetDuration) / int64(elapsed))
-	b.periodStartedAt, b.periodByteCount = now, 0
+	targetSize := int(int64(b.periodByteCount) * int64(b.getTargetDuration()) / int64(elapsed))
+	previousSize := b.size
 	b.resize(min(max(targetSize, b.size-b.size/8, b.minSize), 2*b.size, b.maxSize))
+	// The bytes that fill added space have not passed through the link.
+	b.periodStartedAt, b.periodByteCount = now, min(previousSize-b.size, 0)
 }
 
 // resize grows the buffer as far towards size as the quota allows, or shrinks

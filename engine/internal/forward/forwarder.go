@@ -39,6 +39,7 @@ type Forwarder struct {
 	outbound        *outboundQueue
 	link            *link
 	stack           *stack.Stack
+	realtime        realtimeDetector
 
 	flows       *quota.Quota
 	bufferBytes *quota.Quota

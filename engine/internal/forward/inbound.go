@@ -3,7 +3,6 @@ package forward
 import (
 	"net/netip"
 
-	"gvisor.dev/gvisor/pkg/buffer"
 	"gvisor.dev/gvisor/pkg/tcpip/header"
 	"gvisor.dev/gvisor/pkg/tcpip/stack"
 )
@@ -11,6 +10,8 @@ import (
 // WritePackets forwards or drops the IPv4 packets in buffers[i][offset:]. It
 // does not block or retain buffers.
 func (f *Forwarder) WritePackets(buffers [][]byte, offset int) {
+	var segments coalescer
+	defer segments.flushPackets(f.link.deliverPacket)
 	for _, packetBuffer := range buffers {
 		packet := header.IPv4(packetBuffer[offset:])
 		if !packet.IsValid(len(packet)) {
@@ -23,7 +24,7 @@ func (f *Forwarder) WritePackets(buffers [][]byte, offset int) {
 		if packet.TransportProtocol() == header.UDPProtocolNumber && !isFragment(packet) {
 			f.handleUDPPacket(packet)
 		} else {
-			f.link.deliverPacket(buffer.NewViewWithData(packet))
+			segments.addPacket(packet)
 		}
 	}
 }

@@ -19,6 +19,7 @@ const nicID tcpip.NICID = 1
 // answers from that address.
 func (f *Forwarder) startNetstack() error {
 	f.stack = stack.New(stack.Options{
+		Clock:              netstackClock{tcpip.NewStdClock()},
 		NetworkProtocols:   []stack.NetworkProtocolFactory{ipv4.NewProtocol},
 		TransportProtocols: []stack.TransportProtocolFactory{tcp.NewProtocol, udp.NewProtocol},
 	})

@@ -4,11 +4,15 @@ import (
 	"context"
 	"net/netip"
 	"sync"
+	"time"
 
 	"tetherline/engine/internal/dns"
 	"tetherline/engine/internal/quota"
 	"tetherline/engine/internal/ratelimit"
 )
+
+// baseRTTLifetime lets the base round-trip time rise when a client moves away.
+const baseRTTLifetime = time.Minute
 
 // A Peer holds the flows and limits of one tunnel address.
 type Peer struct {
@@ -22,7 +26,9 @@ type Peer struct {
 
 	mutex sync.Mutex
 	// group is nil once the peer is removed.
-	group *flowGroup
+	group             *flowGroup
+	baseRTT           time.Duration
+	baseRTTMeasuredAt time.Time
 }
 
 // A flowGroup is the set of flows that are closed together.
@@ -85,6 +91,17 @@ func (p *Peer) closeFlowGroup(nextGroup *flowGroup) {
 
 	group.cancel()
 	group.running.Wait()
+}
+
+// updateBaseRTT returns the least of sample and the recent earlier samples,
+// which is the link's round-trip time without queueing.
+func (p *Peer) updateBaseRTT(sample time.Duration) time.Duration {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	if sample < p.baseRTT || time.Since(p.baseRTTMeasuredAt) > baseRTTLifetime {
+		p.baseRTT, p.baseRTTMeasuredAt = sample, time.Now()
+	}
+	return p.baseRTT
 }
 
 // getFlowGroup returns nil if the peer is removed.

@@ -51,9 +51,9 @@ func (r *relay) run(ctx context.Context) {
 	defer r.abort()
 	r.recordActivity()
 
-	sendBuffer := newSendBuffer(r.client, r.peer.bufferBytes)
+	sendBuffer := newSendBuffer(r.client, r.peer)
 	defer sendBuffer.release()
-	receiveBuffer := newReceiveBuffer(r.client, r.peer.bufferBytes)
+	receiveBuffer := newReceiveBuffer(r.client, r.peer)
 	defer receiveBuffer.release()
 
 	var copiers sync.WaitGroup

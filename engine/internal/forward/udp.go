@@ -115,10 +115,12 @@ func (m *udpMapping) handleReply(payload []byte, source netip.AddrPort) {
 	if !m.hasContacted(source.Addr()) {
 		return
 	}
+	now := time.Now()
 	m.mutex.Lock()
-	m.lastActiveAt = time.Now()
+	m.lastActiveAt = now
 	m.mutex.Unlock()
 
+	m.peer.forwarder.realtime.recordDatagram(len(payload), now)
 	if m.peer.downloadLimiter.AllowDatagram(len(payload)) {
 		m.peer.forwarder.outbound.sendDatagram(source, m.client, payload)
 	}

@@ -25,6 +25,7 @@ type bind struct {
 	// Only the device's one receiving goroutine uses these.
 	receiveMessages []ipv4.Message
 	lastSource      *conn.StdNetEndpoint
+	countSinceYield int
 
 	sendMutex    sync.Mutex
 	sendMessages []ipv4.Message
@@ -68,9 +69,13 @@ func (b *bind) Close() error {
 }
 
 func (b *bind) receivePackets(buffers [][]byte, sizes []int, endpoints []conn.Endpoint) (int, error) {
-	// Finishing the previous batch first leaves a backlog in the socket, instead
-	// of in wireguard-go's queues at 64 KiB a packet.
-	runtime.Gosched()
+	// Finishing a full batch first leaves a backlog in the socket, instead of in
+	// wireguard-go's queues at 64 KiB a packet. After a partial one, reading at
+	// once finds the socket empty and lets the next batch accumulate.
+	if b.countSinceYield >= batchSize {
+		runtime.Gosched()
+		b.countSinceYield = 0
+	}
 
 	for index, buffer := range buffers {
 		b.receiveMessages[index].Buffers[0] = buffer
@@ -85,6 +90,7 @@ func (b *bind) receivePackets(buffers [][]byte, sizes []int, endpoints []conn.En
 		}
 		sizes[index], endpoints[index] = message.N, b.lastSource
 	}
+	b.countSinceYield += count
 	return count, nil
 }
 

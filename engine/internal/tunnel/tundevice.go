@@ -7,17 +7,19 @@ import (
 	"golang.zx2c4.com/wireguard/tun"
 
 	"tetherline/engine/internal/forward"
+	"tetherline/engine/internal/wakeup"
 )
 
 // A tunDevice presents the forwarder to wireguard-go as a tun.Device.
 type tunDevice struct {
 	forwarder *forward.Forwarder
 	bind      *bind
+	moderator *wakeup.Moderator
 	events    chan tun.Event
 }
 
 func newTUNDevice(forwarder *forward.Forwarder, bind *bind) *tunDevice {
-	return &tunDevice{forwarder: forwarder, bind: bind, events: make(chan tun.Event)}
+	return &tunDevice{forwarder: forwarder, bind: bind, moderator: wakeup.StartModerator(forwarder.HasRealtimeTraffic), events: make(chan tun.Event)}
 }
 
 // Read returns the packets for peers, and os.ErrClosed after Close.
@@ -30,17 +32,21 @@ func (d *tunDevice) Read(buffers [][]byte, sizes []int, offset int) (int, error)
 	// wireguard-go's queues at 64 KiB a packet.
 	runtime.Gosched()
 	d.bind.waitForSend()
-	return d.forwarder.ReadPackets(buffers, sizes, offset), nil
+	count := d.forwarder.ReadPackets(buffers, sizes, offset)
+	d.moderator.RecordBatch(count, func(index int) int { return sizes[index] })
+	return count, nil
 }
 
 // Write consumes the packets from one peer.
 func (d *tunDevice) Write(buffers [][]byte, offset int) (int, error) {
 	d.forwarder.WritePackets(buffers, offset)
+	d.moderator.RecordBatch(len(buffers), func(index int) int { return len(buffers[index]) - offset })
 	return len(buffers), nil
 }
 
 func (d *tunDevice) Close() error {
 	d.forwarder.Close()
+	d.moderator.Close()
 	close(d.events)
 	return nil
 }
