@@ -96,6 +96,7 @@ export function launchAppProcess(phone: SimulatedPhone): AppProcess {
     isAlive = false;
     timerCancellers.forEach(cancelTimer => cancelTimer());
     engineProcessIds.forEach(processId => void engines.stopEngine(processId));
+    // The record of a tile tap is in the memory of the process.
     phone.consumeStartRequest();
     service.stop();
     radio.closeChannel();

@@ -29,6 +29,8 @@ export type ModelProcess = {
   pendingCommands: Set<PendingCommand>;
   /** True from a tap on Start or the idle tile until a session uses it. */
   hasUnusedTap: boolean;
+  /** From then on, a group can form that no stored record lists. */
+  hasFinishedCleanup: boolean;
   kill(): void;
 };
 
@@ -139,6 +141,7 @@ export class ModelPhone {
       services,
       pendingCommands: new Set(),
       hasUnusedTap: false,
+      hasFinishedCleanup: false,
       kill() {
         isAlive = false;
         appProcess.kill();

@@ -1,5 +1,5 @@
 import type {AsyncMethodName, CallFault} from 'dev/nativeModule/CallFaults';
-import type {Session} from 'src/session/session';
+import {type Session, isSessionRunning} from 'src/session/session';
 
 import {ModelPhone, type ModelProcess} from './ModelPhone';
 import {ACTIONS, type ActionName, hidesGroupName} from './actions';
@@ -104,6 +104,9 @@ export class SessionModel {
       this.observedStates.set(phone.process, state);
       brokenRules.push(...checkTransition(phone, previousState));
       phone.process.hasUnusedTap &&= state !== 'starting';
+      phone.process.hasFinishedCleanup ||= !isSessionRunning(
+        phone.getSession(),
+      );
     }
     brokenRules.forEach(rule => this.brokenRules.add(rule));
   }

@@ -41,8 +41,10 @@ function setInForeground(phone: ModelPhone, isInForeground: boolean): void {
 
 function killProcess(phone: ModelPhone): void {
   const {radio} = phone.system;
-  const hasLateGroup = phone.hasOwnGroup() || radio.isInTransition;
-  phone.mayHaveOrphanedGroup ||= hasLateGroup && !phone.isGroupRecorded();
+  phone.mayHaveOrphanedGroup ||=
+    phone.process.hasFinishedCleanup &&
+    (phone.hasOwnGroup() || radio.isInTransition) &&
+    !phone.isGroupRecorded();
   phone.restartProcess();
   setInForeground(phone, true);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type {AsyncMethodName, CallFault} from 'dev/nativeModule/CallFaults';
 import {CALL_TIMEOUT_MS} from 'src/services/timer';
@@ -7,11 +7,13 @@ import {STEP_MS} from './ModelPhone';
 import type {Step} from './SessionModel';
 import {ACTIONS, type ActionName} from './actions';
 
-/** Android can carry these out late. */
-const DELAYABLE_METHODS: AsyncMethodName[] = [
+const START_METHODS: AsyncMethodName[] = [
   'startService',
   'createGroup',
   'startEngine',
+];
+
+const QUERY_METHODS: AsyncMethodName[] = [
   'areNotificationsEnabled',
   'getRadioState',
   'getConnectionInfo',
@@ -34,6 +36,13 @@ const CLIENT_ACTIONS: ActionName[] = [
   'disableClient',
   'regenerateKeys',
   'deleteClient',
+];
+
+const GROUP_ACTIONS: ActionName[] = [
+  'loseGroup',
+  'requestForeignGroup',
+  'enterBackground',
+  'killProcess',
 ];
 
 const delayMs = fc.constantFrom(500, 5000, CALL_TIMEOUT_MS + 1000, 40_000);
@@ -81,15 +90,17 @@ const step = fc.oneof(
     ]),
   },
   {weight: 4, arbitrary: createActionStep(CLIENT_ACTIONS)},
+  {weight: 3, arbitrary: createActionStep(GROUP_ACTIONS)},
   {
     weight: 7,
     arbitrary: createActionStep(Object.keys(ACTIONS) as ActionName[]),
   },
-  {weight: 2, arbitrary: createFaultStep(DELAYABLE_METHODS, 'delay')},
+  {weight: 2, arbitrary: createFaultStep(START_METHODS, 'delay')},
+  {weight: 1, arbitrary: createFaultStep(QUERY_METHODS, 'delay')},
   {
     weight: 1,
     arbitrary: createFaultStep(
-      [...DELAYABLE_METHODS, ...ORDERED_METHODS],
+      [...START_METHODS, ...QUERY_METHODS],
       'delayResult',
     ),
   },

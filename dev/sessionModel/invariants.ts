@@ -1,7 +1,7 @@
 /** Each function lists the rules that the phone breaks at this moment. */
 import {FOREIGN_GROUP_NAME} from 'dev/nativeModule/SimulatedRadio';
 import {getClientIdOfPeer, getPeerId} from 'src/session/peerIds';
-import type {Session} from 'src/session/session';
+import {type Session, getSessionFailure} from 'src/session/session';
 import type {Resource} from 'src/storage/sessionRecord';
 
 import type {ModelPhone} from './ModelPhone';
@@ -57,6 +57,11 @@ function hasDisabledPeer(phone: ModelPhone): boolean {
   );
 }
 
+/** The calls of an ended session reject with messages like these. */
+function isFailureOfEndedSession(session: Session): boolean {
+  return /superseded|has ended/.test(getSessionFailure(session)?.detail ?? '');
+}
+
 export function checkTransition(
   phone: ModelPhone,
   previousState: State,
@@ -78,6 +83,10 @@ export function checkSafety(phone: ModelPhone): string[] {
     'at most one tunnel runs': tunnelCount <= 1,
     'no tunnel runs once its release is reported':
       tunnelCount === 0 || !isReleaseClaimed(session, 'tunnel'),
+    'an ended session never fails a newer one':
+      !isFailureOfEndedSession(session),
+    'an active session holds the wake lock':
+      session.state !== 'active' || phone.system.service.isWakeLockHeld,
     'a disabled client is not a peer':
       session.state !== 'active' || !hasDisabledPeer(phone),
     "another app's group is never removed":
@@ -104,8 +113,8 @@ export function checkQuiescence(phone: ModelPhone): string[] {
       phone.mayHaveOrphanedGroup,
     'the service is released or listed as failed':
       !isWakeLockHeld || !isReleaseClaimed(session, 'notification'),
-    'an active session holds a group, one engine and the wake lock':
-      !isActive || (phone.hasOwnGroup() && engineCount === 1 && isWakeLockHeld),
+    'an active session holds a group and one engine':
+      !isActive || (phone.hasOwnGroup() && engineCount === 1),
     'every enabled client of an active session is a peer':
       !isActive ||
       listEnabledPeerIds(phone).every(id => listPeerIds(phone).includes(id)),

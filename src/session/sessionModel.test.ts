@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {STEP_MS} from 'dev/sessionModel/ModelPhone';
 import {SessionModel} from 'dev/sessionModel/SessionModel';
@@ -6,7 +6,7 @@ import type {ActionName} from 'dev/sessionModel/actions';
 import * as arbitraries from 'dev/sessionModel/arbitraries';
 
 const seed = Number(process.env.TETHERLINE_MODEL_SEED ?? 1);
-const numRuns = Number(process.env.TETHERLINE_MODEL_RUNS ?? 200);
+const numRuns = Number(process.env.TETHERLINE_MODEL_RUNS ?? 500);
 
 jest.setTimeout(60_000 + numRuns * 1000);
 

@@ -68,6 +68,17 @@ it.each(['areNotificationsEnabled', 'startService'] as const)(
   },
 );
 
+it('stops a late service although the first attempt fails', async () => {
+  const {backend, phone, timer} = createBackendFixture();
+  phone.faults.inject('startService', {kind: 'delay', delayMs: 20_000});
+  void deferRejection(backend.startForeground(NOTIFICATION));
+  await timer.advanceTime(100);
+  await backend.stopForeground();
+  phone.faults.inject('stopService', {kind: 'reject'});
+  await timer.advanceTime(30_000);
+  expect(phone.service.isWakeLockHeld).toBe(false);
+});
+
 it('keeps a newer service when a superseded start finishes', async () => {
   const {backend, phone, timer} = createBackendFixture();
   phone.faults.inject('startService', {kind: 'delay', delayMs: 20_000});

@@ -6,6 +6,7 @@ import type {NotificationContent} from 'src/services/sharingBackend';
 import {type Timer, withTimeout} from 'src/services/timer';
 
 import {Operation, createSupersededError} from './Operation';
+import {releaseLateResource} from './releaseLateResource';
 
 /** Owns the foreground service, with its notification and wake lock. */
 export class ForegroundService {
@@ -39,8 +40,8 @@ export class ForegroundService {
       await this.nativeModule.startService(content);
       if (operation === this.currentStart) {
         this.isRunning = true;
-      } else if (!this.currentStart) {
-        await this.stop();
+      } else {
+        await releaseLateResource(this.timer, () => this.stopUnlessRestarted());
       }
     });
   }
@@ -58,6 +59,12 @@ export class ForegroundService {
         operationName: 'stopService',
       }),
     );
+  }
+
+  private async stopUnlessRestarted(): Promise<void> {
+    if (!this.currentStart) {
+      await this.stop();
+    }
   }
 
   private supersedeStart(): void {

@@ -23,13 +23,14 @@ export async function removeOwnGroup(
   isOwnershipKnown: boolean = false,
 ): Promise<GroupObservation> {
   let isAccepted = false;
+  let mayRemoveUnidentified = isOwnershipKnown;
   while (true) {
     const observation = await observeGroup(nativeModule, operation);
     if (observation.kind !== 'own' && observation.kind !== 'unidentified') {
       return observation;
     }
     if (!isAccepted) {
-      if (observation.kind === 'unidentified' && !isOwnershipKnown) {
+      if (observation.kind === 'unidentified' && !mayRemoveUnidentified) {
         return rejectUnidentifiedGroup(nativeModule, operation);
       }
       const result = await operation.runStep(() => nativeModule.removeGroup());
@@ -40,6 +41,8 @@ export async function removeOwnGroup(
         );
       }
       isAccepted = result === 'accepted';
+      // A refusal can mean that the group had ended, and another may follow it.
+      mayRemoveUnidentified = false;
     }
     await operation.delay(POLL_INTERVAL_MS);
   }

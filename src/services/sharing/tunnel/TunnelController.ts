@@ -10,6 +10,7 @@ import type {
 import type {Timer} from 'src/services/timer';
 
 import {type Operation, createSupersededError} from '../Operation';
+import {releaseLateResource} from '../releaseLateResource';
 import {PeerEndpointCache} from './PeerEndpointCache';
 import {Tunnel} from './Tunnel';
 
@@ -74,8 +75,7 @@ export class TunnelController {
     await this.nativeModule.startEngine(processId);
     if (operation.isCancelled) {
       // The stop call may have reached Android before the process existed.
-      this.unstoppedProcessIds.add(processId);
-      await this.stopProcess(processId);
+      await releaseLateResource(this.timer, () => this.stopProcess(processId));
     }
   }
 
