@@ -1,4 +1,5 @@
 import type {ErrorCode} from 'src/services/appError';
+import type {SystemSettingsPage} from 'src/services/platformServices';
 
 export const errorText: Record<ErrorCode, {title: string; message: string}> = {
   PERMISSION_DENIED: {
@@ -61,6 +62,11 @@ export const errorText: Record<ErrorCode, {title: string; message: string}> = {
     message:
       'Keep Tetherline open while it starts, and allow it to use the battery in the background.',
   },
+  INTERRUPTED: {
+    title: 'Sharing was interrupted',
+    message:
+      'Tetherline was closed while it was sharing. Unrestricted battery use makes that less likely.',
+  },
   TIMEOUT: {
     title: 'The phone took too long to respond',
     message: 'Try again. If it keeps happening, turn Wi-Fi off and on.',
@@ -111,6 +117,28 @@ export const errorText: Record<ErrorCode, {title: string; message: string}> = {
     title: 'That value can’t be used',
     message: 'Check what you entered, then try again.',
   },
+};
+
+/** Labels of the actions that fix an error. */
+export const fixText = {
+  addClient: 'Add a client',
+  changePort: 'Change the port',
+  openClient: 'Open the client',
+  openClients: 'Turn on a client',
+  openDiagnostics: 'Open Diagnostics',
+  openSettings: 'Open Settings',
+  reviewPermissions: 'Review permissions',
+  useLowBand: 'Use 2.4 GHz',
+};
+
+export const systemSettingsText: Record<SystemSettingsPage, string> = {
+  app: 'Open system settings',
+  battery: 'Open battery settings',
+  location: 'Open location settings',
+  network: 'Open network settings',
+  notifications: 'Turn on notifications',
+  vpn: 'Open VPN settings',
+  wifi: 'Open Wi-Fi settings',
 };
 
 export function formatError(errorCode: ErrorCode): string {

@@ -29,6 +29,7 @@ export function ScreenHeader({
         />
       )}
       <AppText
+        testID="screen-title"
         role="heading"
         variant="title"
         numberOfLines={2}
