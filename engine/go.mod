@@ -4,6 +4,7 @@ go 1.26.0
 
 require (
 	github.com/sourcegraph/jsonrpc2 v0.2.5
+	github.com/stretchr/testify v1.12.1
 	golang.org/x/crypto v0.61.0
 	golang.org/x/net v0.65.0
 	golang.org/x/time v0.16.0
@@ -13,6 +14,7 @@ require (
 
 require (
 	github.com/google/btree v1.1.2 // indirect
+	go.yaml.in/yaml/v3 v3.0.5 // indirect
 	golang.org/x/sys v0.51.0 // indirect
 	golang.zx2c4.com/wintun v0.0.0-20230126152724-0fa3db229ce2 // indirect
 )

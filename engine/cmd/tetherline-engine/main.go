@@ -7,11 +7,8 @@ package main
 import (
 	"log"
 	"os"
-	"runtime"
-	"syscall"
 
 	"tetherline/engine/internal/control"
-	"tetherline/engine/internal/forward"
 	"tetherline/engine/internal/upstream"
 )
 
@@ -20,21 +17,7 @@ func main() {
 	if len(os.Args) > 1 {
 		log.Fatal("tetherline-engine takes no arguments; it reads JSON-RPC from stdin")
 	}
-
-	// A packet passes through several goroutines. On one thread each handoff
-	// is a function call instead of a wakeup of another core.
-	runtime.GOMAXPROCS(1)
-
-	stdin := openNonblocking(syscall.Stdin, "stdin")
-	stdout := openNonblocking(syscall.Stdout, "stdout")
-	control.Serve(stdin, stdout, upstream.SystemNetwork{}, forward.GetDefaultLimits())
-}
-
-// openNonblocking registers descriptor with Go's poller. A blocking read or
-// write would stall the only thread until the runtime replaced it.
-func openNonblocking(descriptor int, name string) *os.File {
-	if err := syscall.SetNonblock(descriptor, true); err != nil {
-		log.Fatalf("make %s non-blocking: %v", name, err)
+	if err := control.RunProcess(upstream.SystemNetwork{}); err != nil {
+		log.Fatal(err)
 	}
-	return os.NewFile(uintptr(descriptor), name)
 }

@@ -16,7 +16,7 @@ const (
 
 	// A send buffer bounds the data in flight, and so the queue that a download
 	// builds in front of the radio, where calls wait behind it.
-	sendBufferDuration         = 20 * time.Millisecond
+	sendBufferDuration         = 40 * time.Millisecond
 	realtimeSendBufferDuration = 2 * time.Millisecond
 	receiveBufferDuration      = 200 * time.Millisecond
 

@@ -58,6 +58,9 @@ func listTCPOptions(limits Limits) []tcpip.SettableTransportProtocolOption {
 		// Without a listener, an endpoint in TIME-WAIT ignores a SYN that reuses
 		// its ports. WireGuard's replay filter already rejects old duplicates.
 		new(tcpip.TCPTimeWaitTimeoutOption(0)),
+		// An endpoint that retransmits its FIN forgets the client's, and waits
+		// for another in FIN-WAIT-2.
+		new(tcpip.TCPLingerTimeoutOption(0)),
 	}
 }
 

@@ -114,6 +114,9 @@ func (r *relay) waitForOrderlyClose(ctx context.Context, uploadEnded, downloadEn
 			if finCount == 1 {
 				timer := startIdleTimer(r.peer.forwarder.config.Limits.HalfClosedIdleTimeout, r.getLastActiveAt, r.abort)
 				defer timer.stop()
+			} else {
+				// The endpoint goes on to deliver what it holds, and then hangs up.
+				r.client.endpoint.Close()
 			}
 		}
 	}

@@ -1,0 +1,82 @@
+package forward
+
+import (
+	"testing"
+	"testing/synctest"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"tetherline/engine/internal/quota"
+)
+
+const testQuotaSize = 8 << 20
+
+func newTestBuffer(bufferBytes *quota.Quota, isWithinSize bool) *flowBuffer {
+	return initFlowBuffer(&flowBuffer{
+		quota:             bufferBytes,
+		minSize:           minSendBufferSize,
+		maxSize:           maxSendBufferSize,
+		getTargetDuration: func() time.Duration { return 20 * time.Millisecond },
+		applySize:         func(int) {},
+		isWithinSize:      func() bool { return isWithinSize },
+	})
+}
+
+// transferForOneSecond runs on synctest's simulated clock.
+func transferForOneSecond(b *flowBuffer, bytesPerSecond int) {
+	for range 1000 {
+		time.Sleep(time.Millisecond)
+		b.recordTransfer(bytesPerSecond / 1000)
+	}
+}
+
+func TestBufferFollowsTheRateUpAndDown(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		b := newTestBuffer(quota.New(testQuotaSize), true)
+		for _, bytesPerSecond := range []int{20e6, 5e6} {
+			transferForOneSecond(b, bytesPerSecond)
+			require.InEpsilon(t, bytesPerSecond/50, b.getSize(), 0.1)
+		}
+	})
+}
+
+func TestIdleBufferReturnsItsCharge(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		bufferBytes := quota.New(testQuotaSize)
+		transferForOneSecond(newTestBuffer(bufferBytes, true), 20e6)
+		require.Positive(t, bufferBytes.Used())
+
+		time.Sleep(2 * bufferIdleTimeout)
+
+		require.Zero(t, bufferBytes.Used())
+	})
+}
+
+func TestStalledBufferStaysChargedUntilReleased(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		bufferBytes := quota.New(testQuotaSize)
+		b := newTestBuffer(bufferBytes, false)
+		transferForOneSecond(b, 20e6)
+
+		time.Sleep(2 * bufferIdleTimeout)
+
+		require.Positive(t, bufferBytes.Used())
+		b.release()
+		require.Zero(t, bufferBytes.Used())
+	})
+}
+
+func TestBuffersTogetherStayWithinTheQuota(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		bufferBytes := quota.New(testQuotaSize)
+		totalGrowth := 0
+		for range 20 {
+			b := newTestBuffer(bufferBytes, false)
+			defer b.release()
+			transferForOneSecond(b, 100e6)
+			totalGrowth += b.getSize() - minSendBufferSize
+		}
+		require.LessOrEqual(t, totalGrowth, testQuotaSize)
+	})
+}
