@@ -1,7 +1,9 @@
 import type {Scenario} from './ScenarioPhone';
 import {clientScenarios} from './clientScenarios';
+import {diagnosticsScenarios} from './diagnosticsScenarios';
 import {errorScenarios} from './errorScenarios';
 import {launchScenarios} from './launchScenarios';
+import {limitScenarios} from './limitScenarios';
 import {sessionScenarios} from './sessionScenarios';
 
 /** Every scenario, by the name in `?scenario=NAME`. */
@@ -11,5 +13,7 @@ export const SCENARIOS = new Map<string, Scenario>(
     ...sessionScenarios,
     ...errorScenarios,
     ...clientScenarios,
+    ...limitScenarios,
+    ...diagnosticsScenarios,
   }),
 );

@@ -19,9 +19,12 @@ import {ChooseClientScreen} from './screens/chooseClient/ChooseClientScreen';
 import {ClientDetailScreen} from './screens/clientDetail/ClientDetailScreen';
 import {AddClientScreen} from './screens/clientForm/AddClientScreen';
 import {EditClientScreen} from './screens/clientForm/EditClientScreen';
+import {ClientLimitsScreen} from './screens/clientLimits/ClientLimitsScreen';
 import {ClientQrCodeScreen} from './screens/clientQrCode/ClientQrCodeScreen';
 import {ClientsScreen} from './screens/clients/ClientsScreen';
 import {ConnectGuideScreen} from './screens/connectGuide/ConnectGuideScreen';
+import {DiagnosticsScreen} from './screens/diagnostics/DiagnosticsScreen';
+import {ReportScreen} from './screens/diagnostics/ReportScreen';
 import {HomeScreen} from './screens/home/HomeScreen';
 import {LaunchScreen} from './screens/launch/LaunchScreen';
 import {PermissionsScreen} from './screens/permissions/PermissionsScreen';
@@ -74,10 +77,13 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="EditClient" component={EditClientScreen} />
             <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
             <Stack.Screen name="ClientQrCode" component={ClientQrCodeScreen} />
+            <Stack.Screen name="ClientLimits" component={ClientLimitsScreen} />
             <Stack.Screen name="ChooseClient" component={ChooseClientScreen} />
             <Stack.Screen name="ConnectGuide" component={ConnectGuideScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
           </>
         )}
       </Stack.Navigator>
