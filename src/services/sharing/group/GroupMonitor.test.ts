@@ -87,6 +87,17 @@ it('keeps watching after a query that is never answered', async () => {
   expect(changes).toEqual([expectFailure('GROUP_LOST')]);
 });
 
+it('reports a loss although an unreadable group follows at once', async () => {
+  const {phone, radio, timer, changes} = await createFixtureWithGroup();
+  radio.isGroupReadable = false;
+  phone.faults.inject('getRadioState', {kind: 'hang'});
+  radio.setGroup(null);
+  await timer.advanceTime(100);
+  radio.formGroup(FOREIGN_GROUP_NAME);
+  await timer.advanceTime(5000);
+  expect(changes).toEqual([expectFailure('GROUP_LOST')]);
+});
+
 it('does not report its own removal as a loss', async () => {
   const {backend, timer, changes, completeCall} =
     await createFixtureWithGroup();

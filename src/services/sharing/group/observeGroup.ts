@@ -5,6 +5,14 @@ import {GROUP_NAME_PREFIX} from 'src/services/sharingBackend';
 import type {Operation} from '../Operation';
 import {checkRadio} from './checkRadio';
 
+export type OwnGroup = {
+  kind: 'own';
+  name: string;
+  ownerIp: string | null;
+  frequencyMhz: number;
+  stationCount: number;
+};
+
 /** The phone's one Wi-Fi Direct group, as far as Android reveals it. */
 export type GroupObservation =
   | {kind: 'none'}
@@ -16,13 +24,7 @@ export type GroupObservation =
    * so whenever the app is in the background.
    */
   | {kind: 'unidentified'}
-  | {
-      kind: 'own';
-      name: string;
-      ownerIp: string | null;
-      frequencyMhz: number;
-      stationCount: number;
-    };
+  | OwnGroup;
 
 export async function observeGroup(
   nativeModule: NativeSharingModule,
