@@ -14,7 +14,7 @@ export const diagnosticsText = {
   },
   allClear: {
     title: 'No problem found on this phone',
-    message: 'If a device is offline, look for it under Clients below.',
+    message: 'If a device is offline, find it under Clients.',
   },
   openHome: 'Go to Home',
   changeBand: 'Change the band',
@@ -32,8 +32,7 @@ export const diagnosticsText = {
 export const checkText = {
   permissionsGranted: {
     title: 'Permissions are granted',
-    message:
-      'Tetherline can create its Wi-Fi network and show its notification.',
+    message: 'For the Wi-Fi network and the notification.',
   },
   wifiPermissionMissing: {
     title: 'The Wi-Fi permission is missing',
@@ -150,7 +149,7 @@ export const dropText: Record<keyof DropCounters, Explanation> = {
   blockedDestinationCount: {
     title: 'Blocked addresses',
     message:
-      'Clients can’t reach this phone, each other, or printers and TVs by broadcast.',
+      'Clients can’t reach this phone or each other, or search for printers and TVs.',
   },
   refusedFlowCount: {
     title: 'Too many connections',

@@ -16,7 +16,10 @@ import {FixPill} from './FixPill';
 /** A notice for each check that needs attention, then a row for each other one. */
 export function ChecksSection(): ReactElement {
   const checks = runChecks(useAppSelector(selectSnapshot));
-  const failedChecks = checks.filter(needsAttention);
+  const failedChecks = [
+    ...checks.filter(({status}) => status === 'problem'),
+    ...checks.filter(({status}) => status === 'warning'),
+  ];
   const otherChecks = checks.filter(check => !needsAttention(check));
 
   return (
