@@ -8,6 +8,9 @@ import {checkPreconditions} from './preconditions';
 import type {StartProgress} from './session';
 import type {SessionDependencies} from './sessionDependencies';
 
+/** A render for each of 253 keys takes longer than reading them. */
+const KEY_PROGRESS_INTERVAL_MS = 200;
+
 /**
  * Takes a session from `starting` to `active`. Rejects at the first failed
  * step, or at the next step once `run.scope` is closed.
@@ -50,9 +53,14 @@ export async function runStartSequence(
     sharing.startForeground(STARTING_NOTIFICATION),
   );
 
-  await run.presharedKeys.loadEnabledKeys((loadedCount, totalCount) =>
-    showProgress({step: 'keys', loadedCount, totalCount}),
-  );
+  let shownAt = -Infinity;
+  await run.presharedKeys.loadEnabledKeys((loadedCount, totalCount) => {
+    scope.assertOpen();
+    if (timer.getTime() - shownAt >= KEY_PROGRESS_INTERVAL_MS) {
+      shownAt = timer.getTime();
+      showProgress({step: 'keys', loadedCount, totalCount});
+    }
+  });
   const passphrase = await secrets.readSecret(settings.passphraseRef);
   const privateKey = await secrets.readSecret(identity.privateKeyRef);
 
