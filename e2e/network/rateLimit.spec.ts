@@ -15,7 +15,11 @@ for (const direction of DIRECTIONS) {
     laptop,
     internet,
   }) => {
-    const receiver = await startContinuousTransfer(laptop, internet, direction);
+    const {receiver} = await startContinuousTransfer(
+      laptop,
+      internet,
+      direction,
+    );
     await expect.poll(() => receiver.bytesRead).toBeGreaterThan(1e6);
 
     await engine.setPeers(LIMITED_PEERS);
@@ -31,11 +35,15 @@ test('does not slow another client', async ({
   internet,
 }) => {
   await engine.setPeers(LIMITED_PEERS);
-  const limited = await startContinuousTransfer(laptop, internet, 'download');
+  const {receiver} = await startContinuousTransfer(
+    laptop,
+    internet,
+    'download',
+  );
 
   await expectIntactDownload(tablet, internet, 50e6);
 
-  expect(limited.bytesRead).toBeLessThan(10e6);
+  expect(receiver.bytesRead).toBeLessThan(10e6);
 });
 
 test('lifts the limit from an open flow', async ({
@@ -44,7 +52,11 @@ test('lifts the limit from an open flow', async ({
   internet,
 }) => {
   await engine.setPeers(LIMITED_PEERS);
-  const receiver = await startContinuousTransfer(laptop, internet, 'download');
+  const {receiver} = await startContinuousTransfer(
+    laptop,
+    internet,
+    'download',
+  );
 
   await engine.setPeers([LAPTOP, TABLET]);
 

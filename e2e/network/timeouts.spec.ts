@@ -29,7 +29,11 @@ test('releases every flow of a client that vanishes', async ({
   const descriptorCount = countDescriptors(engine.pid);
   await openConnection(laptop, internet);
   await expectUdpEcho(laptop, internet);
-  const receiver = await startContinuousTransfer(laptop, internet, 'download');
+  const {receiver} = await startContinuousTransfer(
+    laptop,
+    internet,
+    'download',
+  );
   await expect.poll(() => receiver.bytesRead).toBeGreaterThan(1e6);
   expect(await engine.countOpenFlows()).toBe(3);
 

@@ -65,6 +65,11 @@ export class Host {
     return this.adoptProcess(spawn(executable!, args, options));
   }
 
+  /** Runs `command` in a PID namespace, so that its descendants end with it. */
+  spawnTree(command: string[]): ChildProcess {
+    return this.spawn(['unshare', '--pid', '--kill-child', ...command]);
+  }
+
   /** Ends `child` when this host closes. */
   adoptProcess(child: ChildProcess): ChildProcess {
     this.children.add(child);

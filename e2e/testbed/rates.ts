@@ -19,16 +19,22 @@ export function sendContinuously(socket: net.Socket): void {
   fillBuffer();
 }
 
-/** Starts a transfer that lasts until the flow closes; returns its receiver. */
+export type Transfer = {sender: net.Socket; receiver: net.Socket};
+
+/** Starts a transfer that lasts until its flow closes. */
 export async function startContinuousTransfer(
   client: SocketSource,
   internet: Host,
   direction: Direction,
-): Promise<net.Socket> {
+): Promise<Transfer> {
   const {clientSocket, serverSocket} = await openConnection(client, internet);
-  const isDownload = direction === 'download';
-  sendContinuously(isDownload ? serverSocket : clientSocket);
-  return (isDownload ? clientSocket : serverSocket).resume();
+  const [sender, receiver] =
+    direction === 'download'
+      ? [serverSocket, clientSocket]
+      : [clientSocket, serverSocket];
+  sendContinuously(sender);
+  receiver.resume();
+  return {sender, receiver};
 }
 
 /** The mean rate at `receiver` once buffers and token buckets have settled. */

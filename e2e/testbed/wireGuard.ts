@@ -64,10 +64,7 @@ export async function startWireGuard(
   return {name, process: child};
 }
 
-/**
- * Brings up an unmodified configuration file with wg-quick. Its wireguard-go
- * detaches, so it runs in a PID namespace that ends with the host.
- */
+/** Brings up an unmodified configuration file with wg-quick. */
 export async function startWgQuick(
   host: Host,
   fileName: string,
@@ -77,11 +74,5 @@ export async function startWgQuick(
   // wg-quick passes the DNS line to resolvconf, which few test machines have.
   host.writeFile('resolvconf', '#!/bin/sh\ncat > /etc/resolv.conf\n', 0o700);
   const script = `PATH=/run:$PATH wg-quick up "$0" && echo ready && exec cat`;
-  await waitForOutput(
-    host.spawn([
-      ...['unshare', '--pid', '--kill-child'],
-      ...['sh', '-c', script, file],
-    ]),
-    'ready',
-  );
+  await waitForOutput(host.spawnTree(['sh', '-c', script, file]), 'ready');
 }
