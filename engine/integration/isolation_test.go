@@ -107,7 +107,7 @@ func TestClientWithWrongKeyGetsNoReply(t *testing.T) {
 
 func TestClientWithWrongPresharedKeyGetsNoSession(t *testing.T) {
 	engine, client := startWithClient(t)
-	client.Peer.PresharedKey = testbed.GenerateKey()
+	client.Peer.PresharedKey = new(testbed.GenerateKey())
 	engine.SetPeers(client)
 
 	destination := sendFirstDatagram(t, engine, client)

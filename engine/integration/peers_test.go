@@ -65,7 +65,7 @@ func TestRekeyingPeerClosesItsFlows(t *testing.T) {
 	engine, client := startWithClient(t)
 	_, serverConn := openFlow(t, client)
 
-	client.Peer.PresharedKey = testbed.GenerateKey()
+	client.Peer.PresharedKey = new(testbed.GenerateKey())
 	engine.SetPeers(client)
 
 	requireServerReset(t, serverConn)
@@ -173,7 +173,7 @@ func TestInvalidPeerSetIsRejectedAndChangesNothing(t *testing.T) {
 		"publicKey: zero":               func(peer *tunnel.PeerConfig) { peer.PublicKey = tunnel.Key{} },
 		"publicKey: duplicate":          func(peer *tunnel.PeerConfig) { peer.PublicKey = first.PublicKey },
 		"publicKey: the server's":       func(peer *tunnel.PeerConfig) { peer.PublicKey = engine.Config.PrivateKey.DerivePublicKey() },
-		"presharedKey: zero":            func(peer *tunnel.PeerConfig) { peer.PresharedKey = tunnel.Key{} },
+		"presharedKey: null":            func(peer *tunnel.PeerConfig) { peer.PresharedKey = nil },
 		"tunnelAddress: duplicate":      func(peer *tunnel.PeerConfig) { peer.TunnelAddress = first.TunnelAddress },
 		"tunnelAddress: the server's":   func(peer *tunnel.PeerConfig) { peer.TunnelAddress = testbed.ServerAddress },
 		"tunnelAddress: another subnet": func(peer *tunnel.PeerConfig) { peer.TunnelAddress = netip.MustParseAddr("10.67.0.2") },

@@ -4,6 +4,7 @@ import (
 	"io"
 	"net"
 	"net/netip"
+	"slices"
 	"sync/atomic"
 	"testing"
 	"time"
@@ -135,6 +136,23 @@ func TestDataBeforeServerResetReachesClient(t *testing.T) {
 	received, err := io.ReadAll(clientConn)
 	require.Equal(t, message, received)
 	require.ErrorContains(t, err, "connection reset")
+}
+
+func TestSlowClientGetsWholeResponseDespiteWritingToClosedServer(t *testing.T) {
+	engine, client := startWithClient(t)
+	// The response fits the upstream socket's buffer, and takes 2 s to relay.
+	response := generatePayload(20_000)
+	client.Peer.RateLimitBitsPerSecond = new(80e3)
+	engine.SetPeers(client)
+	clientConn, serverConn := openFlow(t, client)
+	_, err := serverConn.Write(response)
+	require.NoError(t, err)
+	require.NoError(t, serverConn.Close())
+
+	for part := range slices.Chunk(response, 2000) {
+		_, _ = clientConn.Write([]byte("window update"))
+		requireReceived(t, clientConn, part)
+	}
 }
 
 func TestClientResetReachesServer(t *testing.T) {

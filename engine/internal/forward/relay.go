@@ -17,9 +17,9 @@ import (
 
 const (
 	maxChunkSize = 64 << 10
-	// resetFlushTimeout is how long the data that preceded a server's reset may
-	// take to reach the client. It is often the server's error message.
-	resetFlushTimeout = 500 * time.Millisecond
+	// The data that preceded a server's reset is still delivered, because it is
+	// often the end of a response. resetFlushTimeout is how long that may stall.
+	resetFlushTimeout = time.Second
 )
 
 // A stream is one of the two TCP connections of a flow.
@@ -86,7 +86,6 @@ func (r *relay) run(ctx context.Context) {
 // waitForOrderlyClose reports true once both FINs are passed on and the client
 // has acknowledged everything, or false once the flow must be reset.
 func (r *relay) waitForOrderlyClose(ctx context.Context, uploadEnded, downloadEnded <-chan error) bool {
-	var flushExpired <-chan time.Time
 	finCount := 0
 	for finCount < 2 || !r.client.isClosed() {
 		var err error
@@ -98,26 +97,23 @@ func (r *relay) waitForOrderlyClose(ctx context.Context, uploadEnded, downloadEn
 				return false
 			}
 			continue
-		case <-flushExpired:
-			return false
 		case <-ctx.Done():
 			return false
 		}
 
+		// Each direction ends once, so at most two timers are deferred.
 		switch {
 		case errors.Is(err, errClientReset):
 			return false
 		case err != nil:
-			flushExpired = time.After(resetFlushTimeout)
+			defer r.abortWhenIdle(resetFlushTimeout).stop()
+		case finCount == 0:
+			finCount++
+			defer r.abortWhenIdle(r.peer.forwarder.config.Limits.HalfClosedIdleTimeout).stop()
 		default:
 			finCount++
-			if finCount == 1 {
-				timer := startIdleTimer(r.peer.forwarder.config.Limits.HalfClosedIdleTimeout, r.getLastActiveAt, r.abort)
-				defer timer.stop()
-			} else {
-				// The endpoint goes on to deliver what it holds, and then hangs up.
-				r.client.endpoint.Close()
-			}
+			// The endpoint goes on to deliver what it holds, and then hangs up.
+			r.client.endpoint.Close()
 		}
 	}
 	return true
@@ -158,6 +154,6 @@ func (r *relay) recordActivity() {
 	r.lastActiveAt.Store(new(time.Now()))
 }
 
-func (r *relay) getLastActiveAt() time.Time {
-	return *r.lastActiveAt.Load()
+func (r *relay) abortWhenIdle(timeout time.Duration) *idleTimer {
+	return startIdleTimer(timeout, func() time.Time { return *r.lastActiveAt.Load() }, r.abort)
 }

@@ -71,7 +71,7 @@ func (e *Engine) startClient(socket net.PacketConn, endpoint netip.AddrPort) *Cl
 		Peer: tunnel.PeerConfig{
 			ID:            fmt.Sprintf("client-%d", e.clientNumber),
 			PublicKey:     privateKey.DerivePublicKey(),
-			PresharedKey:  GenerateKey(),
+			PresharedKey:  new(GenerateKey()),
 			TunnelAddress: address,
 		},
 		t:     e.t,

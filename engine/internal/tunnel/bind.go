@@ -1,6 +1,7 @@
 package tunnel
 
 import (
+	"fmt"
 	"net"
 	"net/netip"
 	"runtime"
@@ -82,7 +83,8 @@ func (b *bind) receivePackets(buffers [][]byte, sizes []int, endpoints []conn.En
 	}
 	count, err := b.socket.ReadBatch(b.receiveMessages[:len(buffers)], 0)
 	if err != nil {
-		return 0, err
+		// The device retries a wrapped error, but stops receiving at a net.Error.
+		return 0, fmt.Errorf("receive: %w", err)
 	}
 	for index, message := range b.receiveMessages[:count] {
 		if source := message.Addr.(*net.UDPAddr).AddrPort(); source != b.lastSource.AddrPort {

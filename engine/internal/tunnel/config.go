@@ -23,7 +23,7 @@ type Config struct {
 type PeerConfig struct {
 	ID            string     `json:"id"`
 	PublicKey     Key        `json:"publicKey"`
-	PresharedKey  Key        `json:"presharedKey"`
+	PresharedKey  *Key       `json:"presharedKey"`
 	TunnelAddress netip.Addr `json:"tunnelAddress"`
 	// RateLimitBitsPerSecond applies to each direction. Nil means no limit.
 	RateLimitBitsPerSecond *float64 `json:"rateLimitBitsPerSecond,omitempty"`
@@ -34,7 +34,7 @@ type PeerConfig struct {
 // hasSameIdentity reports whether the peer's session and flows stay valid when
 // its configuration changes from c to other.
 func (c PeerConfig) hasSameIdentity(other PeerConfig) bool {
-	return c.PublicKey == other.PublicKey && c.PresharedKey == other.PresharedKey && c.TunnelAddress == other.TunnelAddress
+	return c.PublicKey == other.PublicKey && *c.PresharedKey == *other.PresharedKey && c.TunnelAddress == other.TunnelAddress
 }
 
 // validate checks every field but Peers.
@@ -72,7 +72,7 @@ func (c Config) validatePeers(peers []PeerConfig) error {
 			problem = "id must be non-empty and unique"
 		case peer.PublicKey == Key{} || publicKeys[peer.PublicKey]:
 			problem = "publicKey is required, and must differ from the server's and every other peer's"
-		case peer.PresharedKey == Key{}:
+		case peer.PresharedKey == nil:
 			problem = "presharedKey is required"
 		case !c.TunnelSubnet.Contains(peer.TunnelAddress) || addresses[peer.TunnelAddress]:
 			problem = "tunnelAddress must be in tunnelSubnet, and differ from serverAddress and every other peer's"

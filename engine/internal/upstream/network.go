@@ -27,6 +27,9 @@ type Network interface {
 // SystemNetwork is the Network of the operating system's default route.
 type SystemNetwork struct{}
 
+// udpReadBufferSize holds the datagrams that arrive between two wakeups.
+const udpReadBufferSize = 512 << 10
+
 // Each keepalive probe wakes the cellular radio, so probes are far less
 // frequent than Go's default of 15 s.
 var dialer = net.Dialer{KeepAliveConfig: net.KeepAliveConfig{
@@ -51,6 +54,8 @@ func (SystemNetwork) ListenUDP() (DatagramSocket, error) {
 	if err != nil {
 		return nil, err
 	}
+	// The system may grant less, which costs only packets in a burst.
+	_ = conn.SetReadBuffer(udpReadBufferSize)
 	return newUDPSocket(conn)
 }
 
