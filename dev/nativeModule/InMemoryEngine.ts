@@ -9,6 +9,7 @@ import {
 import type {EngineStats} from 'src/services/sharing/tunnel/engineMessages';
 import type {Peer, TunnelEndpoint} from 'src/services/sharingBackend';
 import type {Timer} from 'src/services/timer';
+import {EMPTY_TRAFFIC} from 'src/session/traffic';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -112,13 +113,7 @@ export class InMemoryEngine {
     return {
       uptimeMs: this.uptimeMs,
       peers: [...this.counters.values()],
-      drops: {
-        icmpPacketCount: 0,
-        ipv6PacketCount: 0,
-        unsupportedProtocolCount: 0,
-        blockedDestinationCount: 0,
-        refusedFlowCount: 0,
-      },
+      drops: EMPTY_TRAFFIC.drops,
     };
   }
 
