@@ -139,6 +139,17 @@ test('declares a connectedDevice service that outlives the task', async () => {
   });
 });
 
+test('can resolve each system settings page that the app opens', async () => {
+  const source = await project.readText(
+    'src/services/android/createDeviceService.ts',
+  );
+  const {queries} = await readRootElement(getManifestPath(MODULE_DIRECTORY));
+  const actions = queries![0]!.intent!.flatMap(intent => intent.action!);
+  expect(new Set(actions.map(getName))).toEqual(
+    new Set(source.match(/android\.settings\.\w+/g)),
+  );
+});
+
 test('removes the components that start Firebase', async () => {
   const components = listComponents(await readApplication(APP_DIRECTORY));
   expect(components.filter(isRemoved).map(getName)).toEqual(
