@@ -11,6 +11,7 @@ import {collectOutput, hasExited} from 'e2e/testbed/processes';
 import {KOTLIN_DIRECTORY} from './kotlinDirectory';
 
 const SIGKILL_EXIT_CODE = 137;
+const SIGTERM_EXIT_CODE = 143;
 
 let enginePath: string;
 let jarPath: string;
@@ -123,6 +124,16 @@ test('reports an engine that the system kills', async () => {
   await expect
     .poll(() => listReports('exit'))
     .toEqual([`${SIGKILL_EXIT_CODE}`]);
+});
+
+// Process.destroyForcibly does not promise SIGKILL on every runtime.
+test('ends a running engine with SIGTERM, which has no handler', async () => {
+  const pid = await startEngine();
+  await startTunnel();
+  process.kill(pid, 'SIGTERM');
+  await expect
+    .poll(() => listReports('exit'))
+    .toEqual([`${SIGTERM_EXIT_CODE}`]);
 });
 
 test('ignores a write and a stop after the exit', async () => {

@@ -8,28 +8,32 @@ import {REPOSITORY_DIRECTORY} from 'e2e/testbed/executables';
 
 import {KOTLIN_DIRECTORY} from './kotlinDirectory';
 
+const readKotlinFile = (name: string) =>
+  readFileSync(path.join(KOTLIN_DIRECTORY, name), 'utf8');
+
 const kotlinSource = readdirSync(KOTLIN_DIRECTORY)
-  .map(name => readFileSync(path.join(KOTLIN_DIRECTORY, name), 'utf8'))
+  .map(readKotlinFile)
   .join('\n');
 
-const contract = ts.createSourceFile(
-  'contract.ts',
-  readFileSync(
-    path.join(REPOSITORY_DIRECTORY, 'src/services/nativeSharingModule.ts'),
-    'utf8',
-  ),
-  ts.ScriptTarget.Latest,
-  true,
-);
+const contractStatements = ['nativeSharingModule.ts', 'sharingBackend.ts']
+  .map(name => path.join(REPOSITORY_DIRECTORY, 'src/services', name))
+  .flatMap(filePath => {
+    const text = readFileSync(filePath, 'utf8');
+    return ts.createSourceFile(filePath, text, ts.ScriptTarget.Latest, true)
+      .statements;
+  });
 
 function listMembers(typeName: string) {
-  const alias = contract.statements
+  const alias = contractStatements
     .filter(ts.isTypeAliasDeclaration)
     .find(({name}) => name.text === typeName);
   return [...(alias!.type as ts.TypeLiteralNode).members];
 }
 
 const getName = (member: ts.TypeElement) => member.name!.getText();
+
+const getMemberNames = (typeName: string) =>
+  new Set(listMembers(typeName).map(getName));
 
 const findNames = (source: string, pattern: RegExp) =>
   new Set([...source.matchAll(pattern)].map(([, name]) => name));
@@ -53,9 +57,7 @@ function describeKotlinDefinitions() {
   });
 }
 
-const expectedEventNames = new Set(
-  listMembers('NativeSharingEvents').map(getName),
-);
+const expectedEventNames = getMemberNames('NativeSharingEvents');
 
 test('passes ktlint', () => {
   const {error, status, stdout} = spawnSync(
@@ -86,3 +88,28 @@ test('sends each declared event and no other', () => {
     expectedEventNames,
   );
 });
+
+test('receives the fields of NotificationContent', () => {
+  const record = readKotlinFile('NotificationContent.kt');
+  expect(findNames(record, /@Field var (\w+)/g)).toEqual(
+    getMemberNames('NotificationContent'),
+  );
+});
+
+for (const [functionName, typeName] of [
+  ['getRadioState', 'RadioState'],
+  ['describeConnection', 'ConnectionInfo'],
+  ['describeGroup', 'GroupInfo'],
+  ['describeUpstream', 'Upstream'],
+] as const) {
+  test(`returns the fields of ${typeName} from ${functionName}`, () => {
+    // The entries of the first mapOf after the function's name.
+    const pattern = new RegExp(
+      `fun ${functionName}\\([^]+?mapOf\\(\\n((?:.+,\\n)+)`,
+    );
+    const entries = kotlinSource.match(pattern)![1]!;
+    expect(findNames(entries, /"(\w+)" to /g)).toEqual(
+      getMemberNames(typeName),
+    );
+  });
+}
