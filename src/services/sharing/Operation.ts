@@ -9,7 +9,7 @@ export class Operation {
   private cancellationReason: AppError | null = null;
   private readonly stepRejecters = new Set<(reason: AppError) => void>();
 
-  constructor(private readonly timer: Timer) {}
+  constructor(readonly timer: Timer) {}
 
   get isCancelled(): boolean {
     return this.cancellationReason !== null;

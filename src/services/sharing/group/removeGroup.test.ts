@@ -57,6 +57,15 @@ describe('removeGroup', () => {
     expect(radio.removedGroupNames).toEqual([]);
   });
 
+  it("leaves another app's group that formed while an answer was delayed", async () => {
+    const {phone, radio, timer, startGroup, removeGroup} = createFixture();
+    await startGroup();
+    phone.faults.inject('getGroupInfo', {kind: 'delayResult', delayMs: 2000});
+    timer.schedule(1000, () => radio.formGroup(FOREIGN_GROUP_NAME));
+    await removeGroup();
+    expect(radio.removedGroupNames).toEqual([]);
+  });
+
   it('removes its group while Android hides the name from a background app', async () => {
     const {radio, timer, startGroup, removeGroup} = createFixture();
     await startGroup();

@@ -11,6 +11,12 @@ import {
 const POLL_INTERVAL_MS = 200;
 
 /**
+ * Android removes whichever group exists. After a slower answer, another app's
+ * group could have replaced the one described, so the query is repeated.
+ */
+const MAX_OBSERVATION_AGE_MS = 400;
+
+/**
  * Removes the phone's group if it is this app's, and resolves what remains.
  * It polls until `operation` is cancelled, because Android accepts a removal
  * before it has finished.
@@ -25,11 +31,13 @@ export async function removeOwnGroup(
   let isAccepted = false;
   let mayRemoveUnidentified = isOwnershipKnown;
   while (true) {
+    const queryTime = operation.timer.getTime();
     const observation = await observeGroup(nativeModule, operation);
     if (observation.kind !== 'own' && observation.kind !== 'unidentified') {
       return observation;
     }
-    if (!isAccepted) {
+    const ageMs = operation.timer.getTime() - queryTime;
+    if (!isAccepted && ageMs <= MAX_OBSERVATION_AGE_MS) {
       if (observation.kind === 'unidentified' && !mayRemoveUnidentified) {
         return rejectUnidentifiedGroup(nativeModule, operation);
       }
