@@ -23,7 +23,7 @@ export function App({runtime}: AppProps): ReactElement | null {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <SafeAreaProvider testID="safe-area">
         <RuntimeContext value={runtime}>
           <StoreProvider store={runtime.store}>
             <ThemeProvider>

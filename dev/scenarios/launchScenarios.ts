@@ -2,7 +2,7 @@ import type {PermissionStatuses} from 'src/services/platformServices';
 import {PROFILE_KEY} from 'src/storage/ProfileRepository';
 
 import type {Scenario} from './ScenarioPhone';
-import {launchSharing} from './sampleData';
+import {launchSharing, launchWithLaptop} from './sampleData';
 
 function createPermissionScenario(statuses: PermissionStatuses): Scenario {
   return phone => {
@@ -60,6 +60,13 @@ export const launchScenarios: Record<string, Scenario> = {
     wifi: 'blocked',
     notifications: 'granted',
   }),
+  'restart-after-grant': async phone => {
+    phone.services.permissions.statuses.wifi = 'undetermined';
+    await launchWithLaptop(phone);
+    await phone.runtime.deviceMonitor.requestPermission('wifi');
+    phone.killProcess();
+    await phone.launch();
+  },
   'permissions-older-android': phone => {
     const {permissions} = phone.services;
     permissions.wifiPermissionKind = 'location';

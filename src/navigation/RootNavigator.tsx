@@ -1,16 +1,14 @@
 import {
   DefaultTheme,
   NavigationContainer,
-  StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {type ReactElement, useEffect, useMemo} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {useIsMotionReduced} from 'src/hooks/useIsMotionReduced';
-import {useRuntime} from 'src/hooks/useRuntime';
 import {selectAppPhase} from 'src/redux/selectors';
 import {usePalette} from 'src/theme/theme';
 
@@ -30,30 +28,22 @@ import {LaunchScreen} from './screens/launch/LaunchScreen';
 import {PermissionsScreen} from './screens/permissions/PermissionsScreen';
 import {PrivacyScreen} from './screens/privacy/PrivacyScreen';
 import {SettingsScreen} from './screens/settings/SettingsScreen';
+import {useDeletedClientCleanup, useHomeRequests} from './useNavigationRules';
 
 const Stack = createStackNavigator<RouteParams>();
 
 /** Each phase has its own screens, so Back never leads to an earlier phase. */
 export function RootNavigator(): ReactElement {
   const phase = useSelector(selectAppPhase);
-  const {lifecycle} = useRuntime().services;
   const isMotionReduced = useIsMotionReduced();
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<RouteParams>();
   const {background} = usePalette();
   const theme = useMemo(
     () => ({...DefaultTheme, colors: {...DefaultTheme.colors, background}}),
     [background],
   );
-
-  useEffect(
-    () =>
-      lifecycle.addHomeRequestListener(() => {
-        if (navigationRef.isReady() && navigationRef.canGoBack()) {
-          navigationRef.dispatch(StackActions.popToTop());
-        }
-      }),
-    [lifecycle, navigationRef],
-  );
+  useHomeRequests(navigationRef);
+  useDeletedClientCleanup(navigationRef);
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>

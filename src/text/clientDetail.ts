@@ -1,3 +1,5 @@
+import {shortenName} from './names';
+
 export const clientDetailText = {
   configuration: 'Configuration',
   guideTitle: 'Connect this device',
@@ -23,7 +25,7 @@ export const clientDetailText = {
   regenerateDialog: {
     title: 'Regenerate the keys?',
     describe: (name: string): string =>
-      `${name} stays offline until it imports its new configuration. Old files and QR codes stop working.`,
+      `${shortenName(name)} stays offline until it imports its new configuration. Old files and QR codes stop working.`,
     confirmLabel: 'Regenerate',
   },
   regenerated: 'New keys created. Import them on the device.',
@@ -31,7 +33,7 @@ export const clientDetailText = {
   deleteDialog: {
     title: 'Delete this client?',
     describe: (name: string): string =>
-      `${name} loses access right away and its keys are erased. This can’t be undone.`,
+      `${shortenName(name)} loses access right away and its keys are erased. This can’t be undone.`,
     confirmLabel: 'Delete',
   },
   deleted: 'Client deleted',

@@ -1,3 +1,5 @@
+import {shortenName} from './names';
+
 export const clientText = {
   listTitle: 'Clients',
   empty: {
@@ -24,14 +26,14 @@ export const clientText = {
     paused: 'Paused at its data limit',
     connected: 'Connected',
     needsConfiguration: 'Needs its new configuration',
-    offline: 'Not connected',
+    offline: 'Offline',
     ready: 'Ready',
   },
   statusHints: {
     disabled: 'It can’t connect until you turn it on.',
     paused: 'Resume gives it the same amount again.',
     needsConfiguration: 'Import it on the device in place of the old one.',
-    offline: 'Waiting for its tunnel.',
+    offline: 'Its tunnel isn’t active.',
     ready: 'It can connect once you start sharing.',
   },
   neverConnected: 'Never connected',
@@ -41,7 +43,8 @@ export const clientText = {
   labelSwitch: (name: string): string => `Share with ${name}`,
   resume: 'Resume',
   labelResume: (name: string): string => `Resume ${name}`,
-  describeResumed: (name: string): string => `${name} can use data again`,
+  describeResumed: (name: string): string =>
+    `${shortenName(name)} can use data again`,
   pausedMessage:
     'It reached its data limit for this session. Resume gives it the same amount again.',
 

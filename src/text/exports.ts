@@ -1,9 +1,11 @@
+import {shortenName} from './names';
+
 export const exportText = {
   actions: {qrCode: 'Show QR', save: 'Save file', share: 'Share'},
   codeWarningTitle: 'This code holds a private key',
   fileWarningTitle: 'This file holds a private key',
   describeWarning: (name: string): string =>
-    `Anyone who has it can connect as ${name}. Share it only with devices and apps you trust.`,
+    `Anyone who has it can connect as ${shortenName(name)}. Share it only with devices and apps you trust.`,
   confirm: 'Confirm',
   describeSaved: (fileName: string): string => `Saved as ${fileName}`,
   shared: 'Tetherline deletes its copy of the file within 10 minutes.',

@@ -1,3 +1,5 @@
+import {shortenName} from './names';
+
 export const guideText = {
   chooseTitle: 'Which device?',
   chooseHint: 'Choose the client that you want to connect.',
@@ -40,7 +42,7 @@ export const guideText = {
 
 export const guideProgressText = {
   disabled: (name: string) => ({
-    title: `${name} is turned off`,
+    title: `${shortenName(name)} is turned off`,
     message: 'It can’t connect until you turn it on.',
   }),
   notSharing: () => ({
@@ -52,7 +54,7 @@ export const guideProgressText = {
     message: 'The network appears in a few seconds.',
   }),
   waiting: (name: string) => ({
-    title: `Waiting for ${name}`,
+    title: `Waiting for ${shortenName(name)}`,
     message: 'Join the Wi-Fi in step 3, then activate the tunnel.',
   }),
   joined: () => ({
@@ -60,11 +62,11 @@ export const guideProgressText = {
     message: 'It has no internet until you activate its tunnel in step 4.',
   }),
   handshake: (name: string) => ({
-    title: `${name} reached this phone`,
+    title: `${shortenName(name)} reached this phone`,
     message: 'The handshake worked. Open a website to finish the check.',
   }),
   traffic: (name: string) => ({
-    title: `${name} is connected`,
+    title: `${shortenName(name)} is connected`,
     message: 'Traffic is flowing.',
   }),
 } satisfies Record<string, (name: string) => {title: string; message: string}>;

@@ -1,3 +1,5 @@
+import {shortenName} from './names';
+
 function countClients(count: number): string {
   return count === 1 ? '1 client' : `${count} clients`;
 }
@@ -13,11 +15,11 @@ export const homeText = {
   },
   // A headline has two short lines, which leave room for the rings.
   headlines: {
-    noClients: 'No clients\nyet',
+    noClients: 'Add your\nfirst client',
     allDisabled: 'All clients\nare off',
-    starting: 'Getting\nready',
-    stopping: 'Winding\ndown',
-    error: 'Cleaning\nup',
+    starting: 'Setting up\nthe network',
+    stopping: 'Closing the\nnetwork',
+    error: 'Cleaning up\nthe session',
     cleanupIncomplete: 'Sharing didn’t\nfully stop',
     countConnected: (connectedCount: number, enabledCount: number): string =>
       `${connectedCount} of ${countClients(enabledCount)}\nconnected`,
@@ -86,7 +88,7 @@ export const homeText = {
     message: 'Regenerate its keys or turn it off, then start again.',
   },
   paused: {
-    describeOne: (name: string): string => `${name} is paused`,
+    describeOne: (name: string): string => `${shortenName(name)} is paused`,
     describeMany: (count: number): string => `${count} clients are paused`,
     messageForMany: 'They reached their data limits for this session.',
     showClients: 'Show clients',
@@ -99,11 +101,12 @@ export const homeText = {
   noClients: 'None yet',
   countEnabled: (count: number): string => `${count} enabled`,
   listOnline: (names: string[]): string => {
+    const [first, second] = names.slice(0, 2).map(shortenName);
     if (names.length === 1) {
-      return `${names[0]} is online`;
+      return `${first} is online`;
     }
     return names.length === 2
-      ? `${names[0]} and ${names[1]} are online`
-      : `${names[0]} and ${names.length - 1} others are online`;
+      ? `${first} and ${second} are online`
+      : `${first} and ${names.length - 1} others are online`;
   },
 };

@@ -14,8 +14,10 @@ export const settingsText = {
   passphrase: 'Passphrase',
   passphraseHint: '8 to 63 characters. Devices need it to join the Wi-Fi.',
   passphraseLoading: 'Unlocking…',
-  passphraseUnreadable:
-    'The saved passphrase can’t be read. Type or generate a new one.',
+  passphraseUnreadable: {
+    title: 'The saved passphrase can’t be read',
+    message: 'Type or generate a new one, then save.',
+  },
   showPassphrase: 'Show passphrase',
   hidePassphrase: 'Hide passphrase',
   generate: 'Generate',

@@ -56,6 +56,10 @@ export class AppPage {
       .filter({visible: true});
   }
 
+  getImage(name: string | RegExp): Locator {
+    return this.root.getByRole('img', {name, exact: true});
+  }
+
   getOption(name: string): Locator {
     return this.root.getByRole('radio', {name, exact: true});
   }
@@ -137,6 +141,22 @@ export class AppPage {
       fileName: download.suggestedFilename(),
       text: await readFile(await download.path(), 'utf8'),
     };
+  }
+
+  /** On Client detail and in the guide. Confirms the private-key warning. */
+  async showQrCode(): Promise<Locator> {
+    await this.press('Show QR');
+    await this.pressInDialog('Confirm');
+    return this.getImage('Configuration QR code');
+  }
+
+  async saveSettings(fields: Record<string, string>): Promise<void> {
+    await this.openSettings();
+    for (const [name, value] of Object.entries(fields)) {
+      await this.getField(name).fill(value);
+    }
+    await this.press('Save');
+    await this.getText('Settings saved').waitFor();
   }
 
   async startSharing(): Promise<void> {

@@ -24,7 +24,7 @@ function defineView(
 function defineClientAction(
   name: string,
   scenarioName: string,
-  buttonName: string,
+  buttonName: string | RegExp,
   dialogButtonName?: string,
 ): View {
   return defineView(name, scenarioName, async app => {
@@ -151,14 +151,48 @@ const SETTINGS_VIEWS = [
   }),
 ];
 
-/** The first screen of every scenario, then the states that take taps. */
-export const VIEWS: View[] = [
-  ...[...SCENARIOS.keys()].map(name => ({name, scenarioName: name})),
+const LIMIT_VIEWS = [
+  defineView('clients-paused', 'data-limit-reached', app => app.openClients()),
+  defineView('client-paused', 'data-limit-reached', app =>
+    app.openClient('Laptop'),
+  ),
+  defineClientAction('limits-none', 'one-client', /^Speed limit/),
+  defineClientAction('limits-set', 'data-limit-reached', /^Speed limit/),
+  defineView('limits-invalid', 'data-limit-reached', async app => {
+    await app.openClient('Laptop');
+    await app.press(/^Data limit/);
+    await app.getField('Data per session').fill('1,500');
+    await app.getField('Data per session').blur();
+  }),
+];
+
+const DIAGNOSTICS_VIEWS = [
+  ...['first-use', 'active', 'several-problems', 'wifi-off-before-start'].map(
+    scenarioName =>
+      defineView(`diagnostics-${scenarioName}`, scenarioName, app =>
+        app.press(/^Diagnostics/),
+      ),
+  ),
+  defineView('report', 'several-problems', async app => {
+    await app.press(/^Diagnostics/);
+    await app.press('Share report');
+  }),
+];
+
+const NAVIGATED_VIEWS = [
   ...CLIENT_LIST_VIEWS,
   ...CLIENT_FORM_VIEWS,
   ...CLIENT_DETAIL_VIEWS,
   ...GUIDE_VIEWS,
   ...SETTINGS_VIEWS,
+  ...LIMIT_VIEWS,
+  ...DIAGNOSTICS_VIEWS,
+];
+
+/** The first screen of every scenario, then the states that take taps. */
+export const VIEWS: View[] = [
+  ...[...SCENARIOS.keys()].map(name => ({name, scenarioName: name})),
+  ...NAVIGATED_VIEWS,
 ];
 
 /** Resolves once the view is on screen and its finite animations have ended. */

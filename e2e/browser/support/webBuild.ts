@@ -7,14 +7,14 @@ import {REPOSITORY_DIRECTORY} from 'e2e/testbed/executables';
 /** Requests to this origin are answered from disk; nothing listens on it. */
 export const WEB_BUILD_ORIGIN = 'http://tetherline.localhost';
 
-const {TETHERLINE_WEB_BUILD} = process.env;
-const WEB_BUILD_DIRECTORY = TETHERLINE_WEB_BUILD
-  ? path.resolve(TETHERLINE_WEB_BUILD)
+const PREBUILT_DIRECTORY = process.env.TETHERLINE_WEB_BUILD;
+const WEB_BUILD_DIRECTORY = PREBUILT_DIRECTORY
+  ? path.resolve(PREBUILT_DIRECTORY)
   : path.join(REPOSITORY_DIRECTORY, 'build/web');
 
 /** Exports the dev entry, unless TETHERLINE_WEB_BUILD names an export. */
 export function exportWebBuild(): void {
-  if (TETHERLINE_WEB_BUILD) {
+  if (PREBUILT_DIRECTORY) {
     return;
   }
   execFileSync(

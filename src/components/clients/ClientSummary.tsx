@@ -11,6 +11,7 @@ import {
   selectLastHandshakeAt,
   selectPeerStats,
 } from 'src/redux/clientSelectors';
+import {selectIsSessionActive} from 'src/redux/selectors';
 import type {Client} from 'src/storage/profile';
 import {clientText} from 'src/text/clients';
 import {commonText} from 'src/text/common';
@@ -35,44 +36,55 @@ function AddressLine({client}: ClientProps): ReactElement {
   );
 }
 
-function Rates({client}: ClientProps): ReactElement {
+type RatesProps = ClientProps & {isMuted: boolean};
+
+function Rates({client, isMuted}: RatesProps): ReactElement {
   const download = useAppSelector(state =>
     formatRate(selectPeerStats(state, client).txRate),
   );
   const upload = useAppSelector(state =>
     formatRate(selectPeerStats(state, client).rxRate),
   );
+  const directions = [
+    {icon: 'arrow-down', color: 'accent', rate: download},
+    {icon: 'arrow-up', color: 'info', rate: upload},
+  ] as const;
+
   return (
     <View
       role="img"
       aria-label={clientText.describeDirections(download, upload)}
-      style={styles.rates}>
-      <View style={styles.rate}>
-        <Icon name="arrow-down" size={14} color="accent" />
-        <Caption color="text" style={styles.figure}>
-          {download}
-        </Caption>
-      </View>
-      <View style={styles.rate}>
-        <Icon name="arrow-up" size={14} color="info" />
-        <Caption color="text" style={styles.figure}>
-          {upload}
-        </Caption>
-      </View>
+      style={styles.line}>
+      {directions.map(({icon, color, rate}) => (
+        <View key={icon} style={styles.rate}>
+          <Icon
+            name={icon}
+            size={14}
+            color={isMuted ? 'secondaryText' : color}
+          />
+          <Caption
+            color={isMuted ? 'secondaryText' : 'text'}
+            style={styles.figure}>
+            {rate}
+          </Caption>
+        </View>
+      ))}
     </View>
   );
 }
 
 function StatusLine({client}: ClientProps): ReactElement {
   const status = useAppSelector(state => selectClientStatus(state, client));
-  if (status === 'connected') {
-    return <Rates client={client} />;
+  const isSessionActive = useAppSelector(selectIsSessionActive);
+  if (status === 'paused' || status === 'needsConfiguration') {
+    return <Caption color="warning">{clientText.statuses[status]}</Caption>;
   }
-  const needsAttention = status === 'paused' || status === 'needsConfiguration';
+  const isConnected = status === 'connected';
   return (
-    <Caption color={needsAttention ? 'warning' : 'secondaryText'}>
-      {clientText.statuses[status]}
-    </Caption>
+    <View style={styles.line}>
+      {!isConnected && <Caption>{clientText.statuses[status]}</Caption>}
+      {isSessionActive && <Rates client={client} isMuted={!isConnected} />}
+    </View>
   );
 }
 
@@ -95,7 +107,12 @@ export function ClientSummary({client}: ClientProps): ReactElement {
 const styles = StyleSheet.create({
   summary: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14},
   text: {flex: 1, gap: 1},
-  rates: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    maxWidth: '100%',
+  },
   rate: {flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%'},
   figure: {fontVariant: ['tabular-nums']},
 });

@@ -5,7 +5,7 @@ import {Snackbar} from 'react-native-paper';
 
 import {SnackbarMessageContext, useSnackbar} from 'src/hooks/useSnackbar';
 import {commonText} from 'src/text/common';
-import {GUTTER, RADII} from 'src/theme/metrics';
+import {GUTTER, MIN_TOUCH_SIZE, RADII} from 'src/theme/metrics';
 import {usePalette} from 'src/theme/theme';
 import {TEXT_STYLES} from 'src/theme/typography';
 
@@ -26,6 +26,7 @@ export function SnackbarHost(): ReactElement | null {
     label: commonText.acknowledge,
     textColor: palette.background,
     labelStyle: TEXT_STYLES.chip,
+    contentStyle: styles.action,
   };
   return (
     <Snackbar
@@ -44,5 +45,6 @@ export function SnackbarHost(): ReactElement | null {
 const styles = StyleSheet.create({
   // The screen has already applied the safe area insets.
   wrapper: {paddingBottom: 0, paddingHorizontal: 0},
+  action: {minHeight: MIN_TOUCH_SIZE},
   snackbar: {marginHorizontal: GUTTER, borderRadius: RADII.button},
 });

@@ -6,6 +6,8 @@ import {Caption} from 'src/components/text/Caption';
 
 type FieldProps = {
   label: string;
+  /** For the input's `aria-labelledby`. */
+  labelId?: string;
   children: ReactNode;
   hint?: string;
   /** Replaces `hint`. */
@@ -16,6 +18,7 @@ type FieldProps = {
 /** Puts a label above an input, and its hint or error below. */
 export function Field({
   label,
+  labelId,
   children,
   hint,
   errorMessage,
@@ -23,7 +26,9 @@ export function Field({
 }: FieldProps): ReactElement {
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
-      <AppText variant="label">{label}</AppText>
+      <AppText id={labelId} variant="label">
+        {label}
+      </AppText>
       {children}
       <View aria-live="polite">
         {errorMessage ? (

@@ -1,4 +1,4 @@
-import {type ReactElement, useContext, useRef} from 'react';
+import {type ReactElement, useContext, useId, useRef} from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -32,6 +32,7 @@ export function FormTextField<Input extends FieldValues, Output>({
     field: {ref: inputRef, value, onChange, onBlur},
     fieldState: {error},
   } = useController({control, name});
+  const labelId = useId();
   const fieldRef = useRef<View>(null);
   const setFocusedField = useContext(FocusedFieldContext);
 
@@ -39,11 +40,13 @@ export function FormTextField<Input extends FieldValues, Output>({
     <Field
       ref={fieldRef}
       label={boxProps.label}
+      labelId={labelId}
       hint={hint}
       errorMessage={error?.message}>
       <TextBox
         {...boxProps}
         ref={inputRef}
+        aria-labelledby={labelId}
         value={value}
         hasError={error !== undefined}
         accessibilityHint={error?.message ?? hint}

@@ -10,6 +10,8 @@ export type TextBoxProps = Omit<TextInputProps, 'style' | 'editable'> & {
   label: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** For text that is read character by character. */
+  isCode?: boolean;
   hasError?: boolean;
   isDisabled?: boolean;
   ref?: Ref<TextInput>;
@@ -20,6 +22,7 @@ export function TextBox({
   label,
   leading,
   trailing,
+  isCode = false,
   hasError = false,
   isDisabled = false,
   onFocus,
@@ -61,6 +64,7 @@ export function TextBox({
         }}
         style={[
           styles.input,
+          isCode && styles.code,
           {color: isDisabled ? palette.secondaryText : palette.text},
         ]}
       />
@@ -90,4 +94,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Wide enough for a generated passphrase.
+  code: {fontFamily: TEXT_STYLES.code.fontFamily, fontSize: 14, flexBasis: 160},
 });

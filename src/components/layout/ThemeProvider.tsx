@@ -9,7 +9,8 @@ import {DARK_THEME, LIGHT_THEME} from 'src/theme/theme';
 type ThemeProviderProps = {children: ReactNode};
 
 function useReduceMotionSetting(): boolean {
-  const [isEnabled, setIsEnabled] = useState(false);
+  // Nothing moves until the setting is known.
+  const [isEnabled, setIsEnabled] = useState(true);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
     const subscription = AccessibilityInfo.addEventListener(

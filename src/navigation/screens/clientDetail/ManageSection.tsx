@@ -24,13 +24,10 @@ export function ManageSection({client}: ManageSectionProps): ReactElement {
     showMessage(clientDetailText.regenerated);
   }
 
+  /** The navigator closes this screen once the record is gone. */
   async function deleteClient(): Promise<void> {
     await clients.deleteClient(client.id);
     showMessage(clientDetailText.deleted);
-    // A tap on the notification may have closed the screen meanwhile.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
   }
 
   return (

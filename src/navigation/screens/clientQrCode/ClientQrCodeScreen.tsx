@@ -3,8 +3,7 @@ import {StyleSheet, View, useWindowDimensions} from 'react-native';
 
 import {getTunnelName} from 'src/clients/fileNames';
 import {Button} from 'src/components/buttons/Button';
-import {Pill} from 'src/components/buttons/Pill';
-import {ErrorNotice} from 'src/components/feedback/ErrorNotice';
+import {EmptyState} from 'src/components/feedback/EmptyState';
 import {Notice} from 'src/components/feedback/Notice';
 import {Spinner} from 'src/components/feedback/Spinner';
 import {QrCode} from 'src/components/graphics/QrCode';
@@ -17,6 +16,7 @@ import {useRuntime} from 'src/hooks/useRuntime';
 import {useSecret} from 'src/hooks/useSecret';
 import type {ScreenProps} from 'src/navigation/routes';
 import {commonText} from 'src/text/common';
+import {errorText} from 'src/text/errors';
 import {exportText} from 'src/text/exports';
 import {GUTTER, RADII} from 'src/theme/metrics';
 
@@ -45,6 +45,22 @@ export function ClientQrCodeScreen({
     height - RESERVED_HEIGHT,
   );
 
+  if (configuration.errorCode !== null) {
+    return (
+      <Screen title={client.name}>
+        <EmptyState
+          icon="key-alert-outline"
+          tone="error"
+          {...errorText[configuration.errorCode]}>
+          <Button
+            icon="refresh"
+            label={commonText.retry}
+            onPress={configuration.retry}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={client.name}
@@ -55,33 +71,20 @@ export function ClientQrCodeScreen({
           <Button label={commonText.done} onPress={() => navigation.goBack()} />
         )
       }>
-      {configuration.errorCode === null ? (
-        <Card color="accentContainer" style={styles.card}>
-          {configuration.value === null ? (
-            <View style={[styles.placeholder, {height: size}]}>
-              <Spinner size={28} />
-              <Caption isCentered>{exportText.qrLoading}</Caption>
-            </View>
-          ) : (
-            <QrCode
-              value={configuration.value}
-              label={exportText.qrLabel}
-              size={size}
-            />
-          )}
-        </Card>
-      ) : (
-        <ErrorNotice
-          errorCode={configuration.errorCode}
-          actions={
-            <Pill
-              variant="primary"
-              label={commonText.retry}
-              onPress={configuration.retry}
-            />
-          }
-        />
-      )}
+      <Card color="accentContainer" style={styles.card}>
+        {configuration.value === null ? (
+          <View style={[styles.placeholder, {height: size}]}>
+            <Spinner size={28} />
+            <Caption isCentered>{exportText.qrLoading}</Caption>
+          </View>
+        ) : (
+          <QrCode
+            value={configuration.value}
+            label={exportText.qrLabel}
+            size={size}
+          />
+        )}
+      </Card>
       <View style={styles.instructions}>
         <AppText role="heading" variant="section" isCentered>
           {exportText.qrTitle}

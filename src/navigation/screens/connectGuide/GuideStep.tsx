@@ -34,7 +34,7 @@ export function GuideStep({
             variant="row">
             {title}
           </AppText>
-          <AppText color="secondaryText">{instruction}</AppText>
+          <AppText>{instruction}</AppText>
         </View>
         {commands.map(command => (
           <Card key={command} color="surface" style={styles.command}>

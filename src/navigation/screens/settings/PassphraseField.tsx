@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Pill} from 'src/components/buttons/Pill';
 import {ErrorNotice} from 'src/components/feedback/ErrorNotice';
+import {Notice} from 'src/components/feedback/Notice';
 import {FormTextField} from 'src/components/inputs/FormTextField';
 import {useCaptureBlock} from 'src/hooks/useCaptureBlock';
 import type {SettingsForm} from 'src/settings/settingsForm';
@@ -14,7 +15,7 @@ type PassphraseFieldProps = {
   control: Control<SettingsForm>;
   isLoading: boolean;
   isUnreadable: boolean;
-  isLocked: boolean;
+  isDisabled: boolean;
   onGenerate: () => void;
 };
 
@@ -22,7 +23,7 @@ export function PassphraseField({
   control,
   isLoading,
   isUnreadable,
-  isLocked,
+  isDisabled,
   onGenerate,
 }: PassphraseFieldProps): ReactElement {
   const [isRevealRequested, setIsRevealRequested] = useState(false);
@@ -35,18 +36,15 @@ export function PassphraseField({
         control={control}
         name="passphrase"
         label={settingsText.passphrase}
-        hint={
-          isUnreadable
-            ? settingsText.passphraseUnreadable
-            : settingsText.passphraseHint
-        }
+        hint={settingsText.passphraseHint}
+        isCode
         placeholder={isLoading ? settingsText.passphraseLoading : undefined}
         secureTextEntry={!isRevealed}
         // Keeps the keyboard from learning the text while it is visible.
         keyboardType={isRevealed ? 'visible-password' : 'default'}
         autoCapitalize="none"
         autoCorrect={false}
-        isDisabled={isLocked || isLoading}
+        isDisabled={isDisabled || isLoading}
         trailing={
           <View style={styles.actions}>
             <IconButton
@@ -63,7 +61,7 @@ export function PassphraseField({
             <Pill
               variant="inset"
               label={settingsText.generate}
-              isDisabled={isLocked || isLoading}
+              isDisabled={isDisabled || isLoading}
               onPress={() => {
                 onGenerate();
                 setIsRevealRequested(true);
@@ -72,6 +70,9 @@ export function PassphraseField({
           </View>
         }
       />
+      {isUnreadable && (
+        <Notice tone="warning" {...settingsText.passphraseUnreadable} />
+      )}
       <ErrorNotice errorCode={captureBlock.errorCode} />
     </>
   );

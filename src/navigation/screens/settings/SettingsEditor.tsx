@@ -56,6 +56,7 @@ export function SettingsEditor({settings}: SettingsEditorProps): ReactElement {
       showMessage(settingsText.saved);
     }),
   );
+  const isDisabled = isLocked || save.isPending;
   const {isDirty, errors} = formState;
   const canSave =
     isDirty && !storedPassphrase.isLoading && Object.keys(errors).length === 0;
@@ -84,7 +85,7 @@ export function SettingsEditor({settings}: SettingsEditorProps): ReactElement {
               label={settingsText.band}
               options={BAND_OPTIONS}
               value={field.value}
-              isDisabled={isLocked}
+              isDisabled={isDisabled}
               onChange={field.onChange}
             />
           )}
@@ -102,13 +103,13 @@ export function SettingsEditor({settings}: SettingsEditorProps): ReactElement {
         }
         autoCapitalize="none"
         autoCorrect={false}
-        isDisabled={isLocked}
+        isDisabled={isDisabled}
       />
       <PassphraseField
         control={control}
         isLoading={storedPassphrase.isLoading}
         isUnreadable={storedPassphrase.errorCode !== null}
-        isLocked={isLocked}
+        isDisabled={isDisabled}
         onGenerate={() =>
           setValue('passphrase', runtime.settings.generatePassphrase(), {
             shouldDirty: true,
@@ -122,7 +123,7 @@ export function SettingsEditor({settings}: SettingsEditorProps): ReactElement {
         label={settingsText.tunnelPort}
         hint={settingsText.tunnelPortHint}
         inputMode="numeric"
-        isDisabled={isLocked}
+        isDisabled={isDisabled}
       />
       <SettingsLinks />
       <DiscardGuard hasUnsavedChanges={isDirty} />
