@@ -107,6 +107,22 @@ test('serves a peer that is added while running', async ({
   await expectTcpEcho(await startClient(newPeer), internet);
 });
 
+test('serves only the new key of a rekeyed peer', async ({
+  engine,
+  laptop,
+  internet,
+  startClient,
+}) => {
+  await expectTcpEcho(laptop, internet);
+  const server = await startTcpEchoServer(internet);
+  const rekeyedLaptop = {...LAPTOP, ...generateKeyPair()};
+
+  await engine.setPeers([rekeyedLaptop]);
+
+  await expect(laptop.connectTcp(server, 2000)).rejects.toThrow('ETIMEDOUT');
+  await expectTcpEcho(await startClient(rekeyedLaptop), internet);
+});
+
 test('serves a peer that is enabled again, with no change on the client', async ({
   engine,
   laptop,

@@ -1,5 +1,8 @@
 import {SECOND_SERVER_ADDRESS, SERVER_ADDRESS} from '../testbed/addresses';
-import {getMappedEndpoint} from '../testbed/udp';
+import {setLinkRate} from '../testbed/linkConditions';
+import {startContinuousTransfer} from '../testbed/rates';
+import {getMappedEndpoint, startUdpEchoServer} from '../testbed/udp';
+import {runUdpStream} from '../testbed/udpStream';
 import {expectUdpEcho} from './assertions';
 import {expect, test} from './fixtures';
 
@@ -25,4 +28,28 @@ test('uses one upstream port for all destinations of a client port', async ({
   expect(await getMappedEndpoint(socket, second)).toEqual(
     await getMappedEndpoint(socket, first),
   );
+});
+
+test('keeps a call going beside a download that fills the link', async ({
+  testbed,
+  laptop,
+  internet,
+}) => {
+  await setLinkRate(testbed, 100);
+  const server = await startUdpEchoServer(internet);
+  const socket = await laptop.bindUdp();
+  const {receiver} = await startContinuousTransfer(
+    laptop,
+    internet,
+    'download',
+  );
+  await expect.poll(() => receiver.bytesRead).toBeGreaterThan(5e6);
+
+  const call = await runUdpStream(socket, server, {
+    packetsPerSecond: 50,
+    seconds: 4,
+  });
+
+  // 1% of 200 packets, which the link's own queue may drop.
+  expect(call.lostCount).toBeLessThanOrEqual(2);
 });
