@@ -69,7 +69,7 @@ test('5. Start goes from starting to active, with Stop in the notification', asy
   page,
 }) => {
   await app.openScenario('one-client');
-  await expect(app.getText(/ · 2\.4 GHz$/)).toBeVisible();
+  await expect(app.getText(' · 2.4 GHz')).toBeVisible();
   await page.clock.install();
   await page.evaluate(() =>
     scenarioPhone.services.sharing.script.setNextResults('startGroup', {

@@ -47,7 +47,7 @@ test('"Use 2.4 GHz" starts sharing on that band', async ({app}) => {
   await app.press('Use 2.4 GHz');
 
   await expect(app.sessionState).toHaveText(/^Sharing/);
-  await expect(app.getText(/ · 2\.4 GHz$/)).toBeVisible();
+  await expect(app.getText(' · 2.4 GHz')).toBeVisible();
 });
 
 test('Retry starts sharing and clears the error', async ({app}) => {

@@ -72,7 +72,7 @@ test('Discard leaves the stored settings unchanged', async ({app}) => {
   await app.goBack();
   await app.pressInDialog('Discard');
 
-  await expect(app.getText(/ · 2\.4 GHz$/)).toBeVisible();
+  await expect(app.getText(' · 2.4 GHz')).toBeVisible();
 });
 
 test('a failed save shows its cause and keeps the typed values', async ({

@@ -1,4 +1,5 @@
 import {shortenName} from './names';
+import {preventLineBreaks} from './spacing';
 
 export const clientText = {
   listTitle: 'Clients',
@@ -37,8 +38,11 @@ export const clientText = {
     ready: 'It can connect once you start sharing.',
   },
   neverConnected: 'Never connected',
-  describeHandshake: (age: string): string => `Handshake ${age}`,
+  describeHandshake: (age: string): string =>
+    `Handshake ${preventLineBreaks(age)}`,
   describeDirections: (download: string, upload: string): string =>
+    `${preventLineBreaks(download)} down · ${preventLineBreaks(`${upload} up`)}`,
+  labelRates: (download: string, upload: string): string =>
     `${download} down · ${upload} up`,
   labelSwitch: (name: string): string => `Share with ${name}`,
   resume: 'Resume',

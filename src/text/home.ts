@@ -49,7 +49,7 @@ export const homeText = {
   },
   stepStatuses: {
     waiting: 'Waiting',
-    running: 'In progress',
+    running: 'Working',
     ended: 'Finished',
     done: 'Done',
     failed: 'Failed',

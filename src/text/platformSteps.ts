@@ -24,7 +24,7 @@ export const platformStepsText = {
   windows: tunnelName => ({
     install: {
       instruction:
-        'Get it from wireguard.com/install, while the computer still has internet.',
+        'Get it from wireguard.com/install while the computer still has internet.',
       tips: [
         'Already offline? Download the MSI package on this phone and copy it over. The small installer needs internet.',
       ],
@@ -44,7 +44,7 @@ export const platformStepsText = {
   macos: tunnelName => ({
     install: {
       instruction:
-        'Get it from the Mac App Store, while the Mac still has internet.',
+        'Get it from the Mac App Store while the Mac still has internet.',
     },
     import: {
       instruction: `Send it the file, choose Import Tunnel(s) from File, and pick ${tunnelName}.conf. Allow the VPN configuration.`,
@@ -61,7 +61,7 @@ export const platformStepsText = {
   linux: tunnelName => ({
     install: {
       instruction:
-        'Install the wireguard-tools package, while the computer still has internet.',
+        'Install the wireguard-tools package while the computer still has internet.',
     },
     import: {
       instruction: 'Send it the file, then run this in the file’s folder:',
@@ -102,7 +102,7 @@ export const platformStepsText = {
   ios: () => ({
     install: {
       instruction:
-        'Get it from the App Store, while the device still has internet.',
+        'Get it from the App Store while the device still has internet.',
     },
     import: {
       instruction:
@@ -120,7 +120,7 @@ export const platformStepsText = {
   android: tunnelName => ({
     install: {
       instruction:
-        'Get it from Google Play, while the device still has internet.',
+        'Get it from Google Play while the device still has internet.',
     },
     import: {
       instruction: `In WireGuard, tap + and choose Scan from QR code. Name it ${tunnelName}.`,

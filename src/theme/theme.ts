@@ -1,6 +1,5 @@
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   type MD3Theme,
   configureFonts,
   useTheme,
@@ -11,13 +10,16 @@ import {BASE_FONT} from './typography';
 
 export type AppTheme = MD3Theme & {palette: Palette};
 
-function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
+// DefaultTheme is the light MD3 theme. Importing MD3DarkTheme would bundle all
+// of Paper, because Paper's Babel plugin cannot resolve that name.
+function createTheme(palette: Palette, isDark: boolean): AppTheme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     palette,
     fonts: configureFonts({config: BASE_FONT}),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: palette.text,
       onPrimary: palette.background,
       background: palette.background,
@@ -27,6 +29,7 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
       surfaceVariant: palette.surface,
       onSurfaceVariant: palette.secondaryText,
       surfaceDisabled: palette.divider,
+      onSurfaceDisabled: palette.secondaryText,
       inverseSurface: palette.text,
       inverseOnSurface: palette.background,
       outlineVariant: palette.divider,
@@ -36,8 +39,8 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
+export const LIGHT_THEME = createTheme(LIGHT_PALETTE, false);
+export const DARK_THEME = createTheme(DARK_PALETTE, true);
 
 export function usePalette(): Palette {
   return useTheme<AppTheme>().palette;

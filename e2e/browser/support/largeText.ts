@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 /**
  * Doubles all text now on the page, as Android's largest font size does. Icons
- * keep their size, and a screen title grows by half, as on the phone.
+ * keep their size, and 24 dp titles grow by half, as on the phone.
  */
 export async function doubleFontSize(page: Page): Promise<void> {
   await page.evaluate(() => {
@@ -15,7 +15,7 @@ export async function doubleFontSize(page: Page): Promise<void> {
     });
     for (const {element, fontFamily, fontSize, lineHeight} of measurements) {
       if (!fontFamily.includes('material')) {
-        const scale = element.dataset.testid === 'screen-title' ? 1.5 : 2;
+        const scale = fontSize === '24px' ? 1.5 : 2;
         element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
         element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
       }

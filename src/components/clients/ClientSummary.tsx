@@ -53,7 +53,7 @@ function Rates({client, isMuted}: RatesProps): ReactElement {
   return (
     <View
       role="img"
-      aria-label={clientText.describeDirections(download, upload)}
+      aria-label={clientText.labelRates(download, upload)}
       style={styles.line}>
       {directions.map(({icon, color, rate}) => (
         <View key={icon} style={styles.rate}>

@@ -5,6 +5,7 @@ import {Rings} from 'src/components/graphics/Rings';
 import type {IconName} from 'src/components/icons/Icon';
 import {IconTile} from 'src/components/icons/IconTile';
 import {AppText} from 'src/components/text/AppText';
+import {useIsWindowShort} from 'src/hooks/useIsWindowShort';
 import {TONES, type Tone} from 'src/theme/palette';
 
 const RING_RADII = [60, 84];
@@ -27,16 +28,19 @@ export function EmptyState({
   isPending = false,
   children,
 }: EmptyStateProps): ReactElement {
+  const isWindowShort = useIsWindowShort();
   return (
     <View style={styles.container}>
-      <View style={styles.emblem}>
-        <Rings
-          radii={RING_RADII}
-          color={TONES[tone].foreground}
-          isPulsing={isPending}
-        />
-        <IconTile isRound icon={icon} tone={tone} size={68} />
-      </View>
+      {!isWindowShort && (
+        <View style={styles.emblem}>
+          <Rings
+            radii={RING_RADII}
+            color={TONES[tone].foreground}
+            isPulsing={isPending}
+          />
+          <IconTile isRound icon={icon} tone={tone} size={68} />
+        </View>
+      )}
       <View aria-live="polite" style={styles.text}>
         <AppText role="heading" variant="section" isCentered>
           {title}

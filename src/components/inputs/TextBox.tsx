@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   },
   input: {
     ...TEXT_STYLES.input,
-    flexBasis: 120,
+    flexBasis: 80,
     flexGrow: 1,
     minWidth: 0,
     minHeight: CONTROL_HEIGHT - 3,

@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {SnackbarHost} from 'src/components/feedback/SnackbarHost';
+import {useIsWindowShort} from 'src/hooks/useIsWindowShort';
 import {GUTTER, MAX_CONTENT_WIDTH} from 'src/theme/metrics';
 import type {ColorName} from 'src/theme/palette';
 import {usePalette} from 'src/theme/theme';
@@ -15,7 +16,7 @@ export type ScreenFrameProps = {
   title?: string;
   hasBackButton?: boolean;
   headerAction?: ReactNode;
-  /** Stays at the bottom, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. A short window has it in the header. */
   footer?: ReactNode;
   backgroundColor?: ColorName;
 };
@@ -30,23 +31,27 @@ export function ScreenFrame({
   backgroundColor = 'background',
 }: ScreenFrameProps): ReactElement {
   const palette = usePalette();
+  const isFooterInHeader = useIsWindowShort() && title !== undefined;
   return (
     <SafeAreaView
       style={[styles.fill, {backgroundColor: palette[backgroundColor]}]}>
       {/* An edge-to-edge window does not resize for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {title !== undefined && (
-          <ScreenHeader
-            title={title}
-            hasBackButton={hasBackButton}
-            action={headerAction}
-          />
+          <ScreenHeader title={title} hasBackButton={hasBackButton}>
+            {headerAction}
+            {footer && isFooterInHeader ? (
+              <View style={styles.inlineFooter}>{footer}</View>
+            ) : null}
+          </ScreenHeader>
         )}
         <View style={styles.fill}>
           {children}
           <SnackbarHost />
         </View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer && !isFooterInHeader ? (
+          <View style={styles.footer}>{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -60,6 +65,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
   },
+  inlineFooter: {minWidth: 160, maxWidth: '55%', marginLeft: 8},
   footer: {
     gap: 4,
     paddingHorizontal: GUTTER,

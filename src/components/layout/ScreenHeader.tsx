@@ -10,13 +10,14 @@ import {GUTTER} from 'src/theme/metrics';
 type ScreenHeaderProps = {
   title: string;
   hasBackButton: boolean;
-  action?: ReactNode;
+  /** Actions, at the right. */
+  children: ReactNode;
 };
 
 export function ScreenHeader({
   title,
   hasBackButton,
-  action,
+  children,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
@@ -29,15 +30,13 @@ export function ScreenHeader({
         />
       )}
       <AppText
-        testID="screen-title"
         role="heading"
         variant="title"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
         style={styles.title}>
         {title}
       </AppText>
-      {action}
+      {children}
     </View>
   );
 }

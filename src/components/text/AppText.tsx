@@ -6,6 +6,9 @@ import type {ColorName} from 'src/theme/palette';
 import {usePalette} from 'src/theme/theme';
 import {TEXT_STYLES, type TextVariant} from 'src/theme/typography';
 
+/** Large type grows less than body text, as in Android 14's own scaling. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {title: 1.5};
+
 type AppTextProps = TextProps & {
   children: ReactNode;
   variant?: TextVariant;
@@ -23,6 +26,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles.text,

@@ -64,7 +64,7 @@ export function ClientStatusCard({client}: ClientProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  text: {flex: 1, gap: 1},
+  card: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+  text: {flex: 1, alignSelf: 'center', gap: 1},
   resume: {marginTop: 4, marginBottom: -4},
 });

@@ -38,6 +38,7 @@ export function ConfigurationSection({
             key={kind}
             borderless
             role="button"
+            aria-label={exportText.actions[kind]}
             aria-busy={flow.pendingKind === kind}
             onPress={() => flow.requestExport(kind)}
             style={[styles.tile, {backgroundColor: palette.surface}]}>

@@ -65,11 +65,8 @@ export function ClientQrCodeScreen({
     <Screen
       title={client.name}
       gap={16}
-      // In landscape the code needs the height.
       footer={
-        height > width && (
-          <Button label={commonText.done} onPress={() => navigation.goBack()} />
-        )
+        <Button label={commonText.done} onPress={() => navigation.goBack()} />
       }>
       <Card color="accentContainer" style={styles.card}>
         {configuration.value === null ? (

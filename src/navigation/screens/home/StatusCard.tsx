@@ -73,7 +73,12 @@ export function StatusCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {padding: 20, paddingBottom: 18, borderRadius: RADII.statusCard},
+  card: {
+    flexGrow: 1,
+    padding: 20,
+    paddingBottom: 18,
+    borderRadius: RADII.statusCard,
+  },
   // With large text the emblem wraps below the headline.
   row: {
     flexDirection: 'row',

@@ -13,6 +13,7 @@ import {getBandOfFrequency} from 'src/services/sharingBackend';
 import {mayEngineBeRunning} from 'src/session/session';
 import {commonText} from 'src/text/common';
 import {homeText} from 'src/text/home';
+import {preventLineBreaks} from 'src/text/spacing';
 
 export function selectHeadline(state: RootState): string {
   const {headlines} = homeText;
@@ -45,6 +46,6 @@ export function selectSubtitle(state: RootState): string {
       : selectSettings(state).band;
   return commonText.joinFacts(
     selectGroupName(state),
-    commonText.formatBand(band),
+    preventLineBreaks(commonText.formatBand(band)),
   );
 }

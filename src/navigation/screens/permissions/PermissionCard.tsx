@@ -55,14 +55,15 @@ export function PermissionCard({
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  card: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
   content: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignSelf: 'center',
     alignItems: 'center',
     columnGap: 10,
     rowGap: 6,
   },
-  text: {flexBasis: 160, flexGrow: 1, flexShrink: 1, gap: 2},
+  text: {flexBasis: 140, flexGrow: 1, flexShrink: 1, gap: 2},
 });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 
 import {Screen} from 'src/components/layout/Screen';
 import {AppText} from 'src/components/text/AppText';
@@ -13,10 +13,14 @@ import {OrbitIllustration} from './OrbitIllustration';
 import {PermissionAction} from './PermissionAction';
 import {PermissionCard} from './PermissionCard';
 
+/** In a lower window the illustration would push Grant off the screen. */
+const MIN_ILLUSTRATED_HEIGHT = 720;
+
 /** The navigator replaces it with Home once every permission is granted. */
 export function PermissionsScreen(): ReactElement {
   const {wifiPermissionKind} = useRuntime().services.permissions;
   const {permissions} = useAppSelector(selectDevice);
+  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   const remainingCount = Object.values(permissions).filter(
     status => status !== 'granted',
   ).length;
@@ -38,7 +42,7 @@ export function PermissionsScreen(): ReactElement {
 
   return (
     <Screen backgroundColor="accentContainer" gap={10}>
-      <View style={styles.introduction}>
+      <View style={[styles.introduction, isIllustrated && styles.spacious]}>
         <AppText role="heading" variant="title" isCentered>
           {permissionText.title}
         </AppText>
@@ -46,7 +50,7 @@ export function PermissionsScreen(): ReactElement {
           {permissionText.subtitle}
         </Caption>
       </View>
-      <OrbitIllustration />
+      {isIllustrated && <OrbitIllustration />}
       {requestablePermissions.map(({name, icon, text}) => (
         <PermissionCard
           key={name}
@@ -84,8 +88,9 @@ const styles = StyleSheet.create({
     gap: 12,
     width: '100%',
     maxWidth: 320,
-    marginTop: 40,
+    marginVertical: 12,
   },
+  spacious: {marginTop: 40, marginBottom: 0},
   subtitle: {marginHorizontal: 24},
   progress: {flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 12},
 });
