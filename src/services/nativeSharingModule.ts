@@ -36,6 +36,8 @@ export type NativeSharingEvents = {
   engineLine(event: {processId: number; line: string}): void;
   engineExited(event: {processId: number; exitCode: number}): void;
   timerFired(event: {timerId: number}): void;
+  /** Android ended the service. The module is releasing the engine and group. */
+  serviceDestroyed(): void;
   stopRequested(): void;
   startRequested(): void;
   /** The notification or the tile opened an activity that already existed. */

@@ -90,14 +90,17 @@ export type BackendStateChange =
   | {kind: 'groupChanged'; group: Group}
   /** Emitted with or without a session. */
   | {kind: 'upstreamChanged'; upstream: Upstream | null}
-  /** A started resource was lost: GROUP_LOST, WIFI_DISABLED or ENGINE_EXITED. */
+  /**
+   * A started resource was lost: GROUP_LOST, WIFI_DISABLED, ENGINE_EXITED or
+   * INTERRUPTED.
+   */
   | {kind: 'failed'; error: AppError};
 
 export type SharingBackendEvents = {
   stateChanged: [change: BackendStateChange];
   /** Once a second while the tunnel runs. */
   statsTick: [stats: SharingStats];
-  /** Stop was tapped in the notification or the tile, or Android ended the service. */
+  /** Stop was tapped in the notification or the tile. */
   stopRequested: [];
   /** The tile was tapped while idle; `consumeStartRequest` confirms it. */
   startRequested: [];

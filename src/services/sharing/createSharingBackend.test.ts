@@ -18,6 +18,15 @@ it("passes on the notification's Stop", async () => {
   expect(onStopRequested).toHaveBeenCalledTimes(1);
 });
 
+it('reports a service that Android destroys as INTERRUPTED', async () => {
+  const {backend, phone, changes} = createBackendFixture();
+  await backend.startForeground(NOTIFICATION);
+  phone.events.emit('serviceDestroyed');
+  expect(changes).toMatchObject([
+    {kind: 'failed', error: {code: 'INTERRUPTED'}},
+  ]);
+});
+
 it('passes on a tap on the idle tile', () => {
   const {backend, phone} = createBackendFixture();
   const onStartRequested = jest.fn();

@@ -1,6 +1,6 @@
 import {EventEmitter} from 'eventemitter3';
 
-import {type ErrorCode, toAppError} from 'src/services/appError';
+import {AppError, type ErrorCode, toAppError} from 'src/services/appError';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
 import {
   ANDROID_OWNER_IP,
@@ -40,6 +40,12 @@ export function createSharingBackend(
 
   nativeModule.addListener('upstreamChanged', ({upstream}) =>
     events.emit('stateChanged', {kind: 'upstreamChanged', upstream}),
+  );
+  nativeModule.addListener('serviceDestroyed', () =>
+    events.emit('stateChanged', {
+      kind: 'failed',
+      error: new AppError('INTERRUPTED', 'Android destroyed SharingService'),
+    }),
   );
   nativeModule.addListener('stopRequested', () => events.emit('stopRequested'));
   nativeModule.addListener('startRequested', () =>
