@@ -11,6 +11,7 @@ import {collectOutput} from 'e2e/testbed/processes';
 const RELEASE_SOURCES = [
   'app.json',
   'assets',
+  'babel.config.js',
   'engine',
   'index.ts',
   'modules',

@@ -39,3 +39,12 @@ test('holds no development dependency', async () => {
   );
   expect(bundledNames).toEqual([]);
 });
+
+// One import that Paper's Babel plugin cannot map brings in every component.
+test('leaves out the Paper components that the app does not use', () => {
+  const paperPaths = sourcePaths.filter(source =>
+    source.includes('/react-native-paper/'),
+  );
+  expect(paperPaths).toContainEqual(expect.stringContaining('/Snackbar'));
+  expect(paperPaths).not.toContainEqual(expect.stringContaining('/DataTable'));
+});
