@@ -20,6 +20,8 @@ const LAYERS = [
 ];
 const DOMAIN_FILES = [
   'src/{runtime,redux,diagnostics,session,clients,settings,storage,text}/**',
+  'src/services/*.ts',
+  'src/services/sharing/**',
 ];
 
 const toPaths = directories => directories.map(name => `./src/${name}`);

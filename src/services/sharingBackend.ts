@@ -132,7 +132,10 @@ export type SharingBackend = {
 
   /** Removes a stale group of this app first. Any other group is GROUP_BUSY. */
   startGroup(band: Band, name: string, passphrase: string): Promise<Group>;
-  /** Removes the group only if this phone owns it and its name has our prefix. */
+  /**
+   * Removes the group only if this phone owns it and its name has our prefix.
+   * Where Android hides the name, having watched the group since its start counts.
+   */
   removeGroup(): Promise<void>;
 
   /** Starts the engine with `peers` enabled. */

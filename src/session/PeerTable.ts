@@ -1,8 +1,8 @@
 import {Mutex} from 'async-mutex';
 
+import type {Operation} from 'src/services/Operation';
 import type {Peer, SharingBackend} from 'src/services/sharingBackend';
 
-import type {SessionScope} from './SessionScope';
 import {isShallowEqual} from './isShallowEqual';
 
 /** The peers that a running tunnel has enabled, and the calls that change them. */
@@ -12,7 +12,7 @@ export class PeerTable {
 
   constructor(
     private readonly sharing: SharingBackend,
-    private readonly scope: SessionScope,
+    private readonly lifetime: Operation,
     initialPeers: Peer[],
   ) {
     this.enabledPeers = new Map(initialPeers.map(peer => [peer.id, peer]));
@@ -35,7 +35,7 @@ export class PeerTable {
       for (const peer of peers) {
         const enabledPeer = this.enabledPeers.get(peer.id);
         if (!enabledPeer || !isShallowEqual(enabledPeer, peer)) {
-          await this.scope.runCall('savePeer', () =>
+          await this.lifetime.runCall('savePeer', () =>
             this.sharing.savePeer(peer),
           );
         }
@@ -48,7 +48,7 @@ export class PeerTable {
   }
 
   private setPeerEnabled(id: string, isEnabled: boolean): Promise<void> {
-    return this.scope.runCall('setPeerEnabled', () =>
+    return this.lifetime.runCall('setPeerEnabled', () =>
       this.sharing.setPeerEnabled(id, isEnabled),
     );
   }

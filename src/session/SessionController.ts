@@ -1,5 +1,6 @@
 import {EventEmitter} from 'eventemitter3';
 
+import {AppError} from 'src/services/appError';
 import type {
   BackendStateChange,
   NotificationContent,
@@ -137,7 +138,7 @@ export class SessionController {
     if (run && this.getSession().state === 'active') {
       const {sharing} = this.dependencies;
       void this.endOnFailure(run, () =>
-        run.scope.runCall('closeFlows', () => sharing.closeFlows()),
+        run.lifetime.runCall('closeFlows', () => sharing.closeFlows()),
       );
       this.publishStatus();
     }
@@ -186,7 +187,7 @@ export class SessionController {
       return this.cleanup;
     }
     this.run = null;
-    run.scope.close();
+    run.lifetime.cancel(new AppError('UNEXPECTED', 'The session has ended'));
     this.dependencies.profiles
       .update(profile => recordHandshakes(profile, run.getTraffic()))
       .catch(() => {

@@ -1,3 +1,4 @@
+import {Operation} from 'src/services/Operation';
 import type {
   Group,
   Peer,
@@ -7,7 +8,6 @@ import type {
 
 import {PeerTable} from './PeerTable';
 import {PresharedKeyCache} from './PresharedKeyCache';
-import {SessionScope} from './SessionScope';
 import {isClientServed} from './peerStats';
 import {createPeer} from './peers';
 import type {SessionDependencies} from './sessionDependencies';
@@ -21,7 +21,8 @@ import {
 
 /** The in-memory state of one session, from Start until its cleanup begins. */
 export class SessionRun {
-  readonly scope: SessionScope;
+  /** Cancelled at the end, so that late work cannot touch a newer session. */
+  readonly lifetime: Operation;
   readonly presharedKeys: PresharedKeyCache;
   /** The latest report, which can arrive before the session is active. */
   group: Group | null = null;
@@ -31,7 +32,7 @@ export class SessionRun {
 
   constructor(private readonly dependencies: SessionDependencies) {
     const {timer, profiles, secrets} = dependencies;
-    this.scope = new SessionScope(timer);
+    this.lifetime = new Operation(timer);
     this.presharedKeys = new PresharedKeyCache(profiles, secrets);
   }
 
@@ -42,10 +43,10 @@ export class SessionRun {
   async startTunnel(endpoint: TunnelEndpoint): Promise<void> {
     const {sharing} = this.dependencies;
     const peers = this.listPeers();
-    await this.scope.runCall('startTunnel', () =>
+    await this.lifetime.runCall('startTunnel', () =>
       sharing.startTunnel(endpoint, peers),
     );
-    this.peerTable = new PeerTable(sharing, this.scope, peers);
+    this.peerTable = new PeerTable(sharing, this.lifetime, peers);
   }
 
   /** Does nothing before the tunnel has started. */

@@ -1,16 +1,16 @@
+import type {Operation} from 'src/services/Operation';
 import {AppError} from 'src/services/appError';
 import type {Profile} from 'src/storage/profile';
 
-import type {SessionScope} from './SessionScope';
 import type {SessionDependencies} from './sessionDependencies';
 
 /** Rejects with the first reason why a session cannot start. Never prompts. */
 export async function checkPreconditions(
   {permissions, sharing, upstreamMonitor}: SessionDependencies,
-  scope: SessionScope,
+  lifetime: Operation,
   profile: Profile,
 ): Promise<void> {
-  const {wifi, notifications} = await scope.runCall('getStatuses', () =>
+  const {wifi, notifications} = await lifetime.runCall('getStatuses', () =>
     permissions.getStatuses(),
   );
   if (wifi !== 'granted') {
@@ -25,10 +25,10 @@ export async function checkPreconditions(
   if (!profile.clients.some(client => client.enabled)) {
     throw new AppError('NO_ENABLED_CLIENTS', 'No client is enabled');
   }
-  await scope.runCall('checkRadio', () =>
+  await lifetime.runCall('checkRadio', () =>
     sharing.checkRadio(profile.settings.band),
   );
-  const upstream = await scope.runCall('getUpstream', () =>
+  const upstream = await lifetime.runCall('getUpstream', () =>
     upstreamMonitor.refreshUpstream(),
   );
   if (upstream === null) {

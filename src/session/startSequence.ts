@@ -13,17 +13,17 @@ const KEY_PROGRESS_INTERVAL_MS = 200;
 
 /**
  * Takes a session from `starting` to `active`. Rejects at the first failed
- * step, or at the next step once `run.scope` is closed.
+ * step, or at the next step once `run.lifetime` is cancelled.
  */
 export async function runStartSequence(
   dependencies: SessionDependencies,
   run: SessionRun,
 ): Promise<void> {
   const {sharing, timer, profiles, secrets, journal} = dependencies;
-  const {scope} = run;
+  const {lifetime} = run;
 
   function showProgress(progress: StartProgress): void {
-    scope.assertOpen();
+    lifetime.throwIfCancelled();
     journal.setSession({state: 'starting', progress});
   }
 
@@ -40,22 +40,22 @@ export async function runStartSequence(
   showProgress({step: 'checks'});
   await profiles.waitForPendingWrites();
   const profile = profiles.getProfile();
-  await checkPreconditions(dependencies, scope, profile);
+  await checkPreconditions(dependencies, lifetime, profile);
 
   const {settings, identity} = profile;
   const {band, settingsVersion} = settings;
   const groupName = getGroupName(settings);
-  scope.assertOpen();
+  lifetime.throwIfCancelled();
   journal.addDetails({band, groupName, settingsVersion});
 
   await beginAcquiring('notification', ['notification']);
-  await scope.runCall('startForeground', () =>
+  await lifetime.runCall('startForeground', () =>
     sharing.startForeground(STARTING_NOTIFICATION),
   );
 
   let shownAt = -Infinity;
   await run.presharedKeys.loadEnabledKeys((loadedCount, totalCount) => {
-    scope.assertOpen();
+    lifetime.throwIfCancelled();
     if (timer.getTime() - shownAt >= KEY_PROGRESS_INTERVAL_MS) {
       shownAt = timer.getTime();
       showProgress({step: 'keys', loadedCount, totalCount});
@@ -65,11 +65,11 @@ export async function runStartSequence(
   const privateKey = await secrets.readSecret(identity.privateKeyRef);
 
   await beginAcquiring('group', ['group']);
-  run.group = await scope.runCall('startGroup', () =>
+  run.group = await lifetime.runCall('startGroup', () =>
     sharing.startGroup(band, groupName, passphrase),
   );
   const {ownerIp} = run.group;
-  scope.assertOpen();
+  lifetime.throwIfCancelled();
   journal.addDetails({ownerIp});
   await profiles.update(latest =>
     latest.ownerIp === ownerIp ? latest : {...latest, ownerIp},
@@ -85,9 +85,9 @@ export async function runStartSequence(
   });
   // Clients may have been edited while the tunnel was starting.
   await run.synchronizePeers();
-  run.applyStats(await scope.runCall('getStats', () => sharing.getStats()));
+  run.applyStats(await lifetime.runCall('getStats', () => sharing.getStats()));
 
-  scope.assertOpen();
+  lifetime.throwIfCancelled();
   journal.setSession({
     state: 'active',
     id,

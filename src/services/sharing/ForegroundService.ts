@@ -1,11 +1,11 @@
 import {Mutex} from 'async-mutex';
 
+import {Operation, createSupersededError} from 'src/services/Operation';
 import {AppError} from 'src/services/appError';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
 import type {NotificationContent} from 'src/services/sharingBackend';
 import {type Timer, withTimeout} from 'src/services/timer';
 
-import {Operation, createSupersededError} from './Operation';
 import {releaseLateResource} from './releaseLateResource';
 
 /** Owns the foreground service, with its notification and wake lock. */

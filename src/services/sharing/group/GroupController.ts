@@ -1,10 +1,10 @@
 import {Mutex} from 'async-mutex';
 
+import {Operation, createSupersededError} from 'src/services/Operation';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
 import type {BackendStateChange, Group} from 'src/services/sharingBackend';
 import {CALL_TIMEOUT_MS, type Timer} from 'src/services/timer';
 
-import {Operation, createSupersededError} from '../Operation';
 import {GroupCreation, type GroupRequest} from './GroupCreation';
 import {GroupMonitor} from './GroupMonitor';
 import {removeOwnGroup} from './removeOwnGroup';

@@ -1,3 +1,4 @@
+import type {Operation} from 'src/services/Operation';
 import {AppError, toAppError} from 'src/services/appError';
 import type {
   ActionResult,
@@ -9,7 +10,6 @@ import {
   getBandOfFrequency,
 } from 'src/services/sharingBackend';
 
-import type {Operation} from '../Operation';
 import {checkRadio} from './checkRadio';
 import {observeGroup, rejectUnidentifiedGroup} from './observeGroup';
 import {removeOwnGroup} from './removeOwnGroup';

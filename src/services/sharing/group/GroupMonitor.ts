@@ -1,9 +1,9 @@
+import {Operation} from 'src/services/Operation';
 import {AppError} from 'src/services/appError';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
 import type {BackendStateChange, Group} from 'src/services/sharingBackend';
 import {type Timer, withTimeout} from 'src/services/timer';
 
-import {Operation} from '../Operation';
 import {
   type GroupObservation,
   type OwnGroup,

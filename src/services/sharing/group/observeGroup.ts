@@ -1,8 +1,8 @@
+import type {Operation} from 'src/services/Operation';
 import {AppError} from 'src/services/appError';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
 import {GROUP_NAME_PREFIX} from 'src/services/sharingBackend';
 
-import type {Operation} from '../Operation';
 import {checkRadio} from './checkRadio';
 
 export type OwnGroup = {

@@ -1,7 +1,7 @@
+import type {Operation} from 'src/services/Operation';
 import {AppError} from 'src/services/appError';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
 
-import type {Operation} from '../Operation';
 import {
   type GroupObservation,
   observeGroup,

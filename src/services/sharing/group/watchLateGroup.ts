@@ -1,7 +1,7 @@
+import {Operation, createSupersededError} from 'src/services/Operation';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
 import type {Timer} from 'src/services/timer';
 
-import {Operation, createSupersededError} from '../Operation';
 import {removeOwnGroup} from './removeOwnGroup';
 
 const POLL_INTERVAL_MS = 1000;

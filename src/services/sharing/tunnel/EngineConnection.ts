@@ -4,11 +4,11 @@ import {
   JSONRPCServerAndClient,
 } from 'json-rpc-2.0';
 
+import type {Operation} from 'src/services/Operation';
 import {AppError} from 'src/services/appError';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
 import type {Peer, TunnelEndpoint} from 'src/services/sharingBackend';
 
-import type {Operation} from '../Operation';
 import {
   type EngineStats,
   parseDnsQuery,

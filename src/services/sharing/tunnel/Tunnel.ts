@@ -1,6 +1,7 @@
 import {Mutex} from 'async-mutex';
 import type {EventEmitter} from 'eventemitter3';
 
+import {Operation} from 'src/services/Operation';
 import {AppError} from 'src/services/appError';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
 import type {
@@ -11,7 +12,6 @@ import type {
 } from 'src/services/sharingBackend';
 import type {Timer} from 'src/services/timer';
 
-import {Operation} from '../Operation';
 import {DnsRelay} from './DnsRelay';
 import {EngineConnection} from './EngineConnection';
 import type {PeerEndpointCache} from './PeerEndpointCache';

@@ -1,5 +1,6 @@
 import type {EventEmitter} from 'eventemitter3';
 
+import {type Operation, createSupersededError} from 'src/services/Operation';
 import {AppError} from 'src/services/appError';
 import type {NativeSharingModule} from 'src/services/nativeSharingModule';
 import type {
@@ -9,7 +10,6 @@ import type {
 } from 'src/services/sharingBackend';
 import type {Timer} from 'src/services/timer';
 
-import {type Operation, createSupersededError} from '../Operation';
 import {releaseLateResource} from '../releaseLateResource';
 import {PeerEndpointCache} from './PeerEndpointCache';
 import {Tunnel} from './Tunnel';

@@ -1,5 +1,5 @@
-import {AppError, type ErrorCode} from 'src/services/appError';
-import {type Timer, delay} from 'src/services/timer';
+import {AppError, type ErrorCode} from './appError';
+import {type Timer, delay, withTimeout} from './timer';
 
 /**
  * A sequence of asynchronous steps that can be cancelled. Cancelling rejects
@@ -37,6 +37,14 @@ export class Operation {
         .then(resolve, reject)
         .finally(() => this.stepRejecters.delete(reject));
     });
+  }
+
+  /** Runs a step that gets the standard timeout of a system call. */
+  runCall<Result>(
+    operationName: string,
+    call: () => Promise<Result>,
+  ): Promise<Result> {
+    return this.runStep(() => withTimeout(this.timer, call(), {operationName}));
   }
 
   delay(delayMs: number): Promise<void> {
