@@ -18,7 +18,7 @@ func shortenKeepalive(limits *forward.Limits) {
 }
 
 func shortenRetransmission(limits *forward.Limits) {
-	limits.MaxRetransmitTimeout = 200 * time.Millisecond
+	limits.MaxRetransmitCount = 4
 }
 
 func TestDepartedClientsIdleFlowIsReset(t *testing.T) {

@@ -55,7 +55,7 @@ func newSendBuffer(client *clientStream, peer *Peer) *flowBuffer {
 		maxSize: maxSendBufferSize,
 		getTargetDuration: func() time.Duration {
 			// The netstack refills a buffer when half is empty, hence two round trips.
-			if peer.forwarder.HasRealtimeTraffic() {
+			if peer.forwarder.realtime.isActive(time.Now()) {
 				return 2*baseRTT + realtimeSendBufferDuration
 			}
 			return 2*baseRTT + sendBufferDuration

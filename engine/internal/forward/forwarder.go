@@ -40,6 +40,7 @@ type Forwarder struct {
 	link            *link
 	stack           *stack.Stack
 	realtime        realtimeDetector
+	loss            lossDetector
 
 	flows       *quota.Quota
 	bufferBytes *quota.Quota
@@ -51,17 +52,16 @@ type Forwarder struct {
 
 // New returns a Forwarder with no peers.
 func New(config Config) (*Forwarder, error) {
-	outbound := newOutboundQueue()
 	f := &Forwarder{
 		config:          config,
 		blockedPrefixes: listBlockedPrefixes(config),
-		outbound:        outbound,
-		link:            newLink(outbound),
+		outbound:        newOutboundQueue(),
 		flows:           quota.New(config.Limits.TotalFlows),
 		bufferBytes:     quota.New(config.Limits.TotalBufferBytes),
 		dnsQueries:      quota.New(config.Limits.TotalDNSQueries),
 		peers:           make(map[netip.Addr]*Peer),
 	}
+	f.link = newLink(f.outbound, &f.loss)
 	if err := f.startNetstack(); err != nil {
 		return nil, err
 	}

@@ -23,9 +23,12 @@ func (f *Forwarder) WritePackets(buffers [][]byte, offset int) {
 		}
 		if packet.TransportProtocol() == header.UDPProtocolNumber && !isFragment(packet) {
 			f.handleUDPPacket(packet)
-		} else {
-			segments.addPacket(packet)
+			continue
 		}
+		if segment := parseSegment(packet); segment != nil {
+			f.loss.recordSegment(segment)
+		}
+		segments.addPacket(packet)
 	}
 }
 

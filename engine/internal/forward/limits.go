@@ -24,9 +24,8 @@ type Limits struct {
 	// KeepaliveInterval.
 	KeepaliveIdle     time.Duration
 	KeepaliveInterval time.Duration
-	// MaxRetransmitTimeout caps the backoff, and thereby the time until a flow
-	// with unacknowledged data is given up.
-	MaxRetransmitTimeout  time.Duration
+	// A flow is reset when a client ignores MaxRetransmitCount retransmissions.
+	MaxRetransmitCount    int
 	HalfClosedIdleTimeout time.Duration
 	UDPIdleTimeout        time.Duration
 }
@@ -51,7 +50,7 @@ func GetDefaultLimits() Limits {
 		ConnectTimeout:        30 * time.Second,
 		KeepaliveIdle:         time.Minute,
 		KeepaliveInterval:     15 * time.Second,
-		MaxRetransmitTimeout:  10 * time.Second,
+		MaxRetransmitCount:    50,
 		HalfClosedIdleTimeout: 5 * time.Minute,
 		UDPIdleTimeout:        time.Minute,
 	}

@@ -13,19 +13,27 @@ import (
 type link struct {
 	*channel.Endpoint
 	outbound *outboundQueue
+	loss     *lossDetector
 }
 
-func newLink(outbound *outboundQueue) *link {
+func newLink(outbound *outboundQueue, loss *lossDetector) *link {
 	endpoint := channel.New(0, MTU, "")
 	// WireGuard has authenticated every byte, which is stronger than a checksum.
 	endpoint.LinkEPCapabilities = stack.CapabilityRXChecksumOffload
-	return &link{Endpoint: endpoint, outbound: outbound}
+	// Segmentation offload would save 15% of a download's CPU time, but after
+	// loss it can leave a flow with data in flight and no retransmission timer.
+	endpoint.SupportedGSOKind = stack.GSONotSupported
+	return &link{Endpoint: endpoint, outbound: outbound, loss: loss}
 }
 
 // WritePackets implements stack.LinkWriter.
 func (l *link) WritePackets(packets stack.PacketBufferList) (int, tcpip.Error) {
 	for _, packet := range packets.AsSlice() {
-		l.outbound.pushSegment(packet.IncRef())
+		// The only other packets are ICMP errors, and the tunnel carries no ICMP.
+		if packet.TransportProtocolNumber == header.TCPProtocolNumber {
+			l.loss.recordSegment(packet.TransportHeader().Slice())
+			l.outbound.pushSegment(packet.IncRef())
+		}
 	}
 	return packets.Len(), nil
 }

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"math"
 	"net/netip"
+	"time"
 
 	"gvisor.dev/gvisor/pkg/tcpip"
 	"gvisor.dev/gvisor/pkg/tcpip/header"
@@ -13,7 +14,12 @@ import (
 	"gvisor.dev/gvisor/pkg/tcpip/transport/udp"
 )
 
-const nicID tcpip.NICID = 1
+const (
+	nicID tcpip.NICID = 1
+	// The client is one hop away, so a longer backoff would only delay recovery
+	// from a gap in Wi-Fi coverage.
+	maxRetransmitTimeout = 2 * time.Second
+)
 
 // startNetstack creates a stack that accepts packets for every address and
 // answers from that address.
@@ -47,14 +53,17 @@ func (f *Forwarder) startNetstack() error {
 	return nil
 }
 
-// listTCPOptions leaves the defaults of Reno, SACK and RACK in place.
+// listTCPOptions keeps the defaults of Reno, SACK and RACK. Under random loss
+// the netstack's CUBIC is slower than Reno, and without RACK a download is
+// several times slower.
 func listTCPOptions(limits Limits) []tcpip.SettableTransportProtocolOption {
 	return []tcpip.SettableTransportProtocolOption{
 		// Max disables the netstack's own growth, which has no total bound.
 		&tcpip.TCPSendBufferSizeRangeOption{Min: 1, Default: minSendBufferSize, Max: minSendBufferSize},
 		// Max sets the window scale.
 		&tcpip.TCPReceiveBufferSizeRangeOption{Min: 1, Default: minReceiveBufferSize, Max: maxReceiveBufferSize},
-		new(tcpip.TCPMaxRTOOption(limits.MaxRetransmitTimeout)),
+		new(tcpip.TCPMaxRTOOption(maxRetransmitTimeout)),
+		new(tcpip.TCPMaxRetriesOption(limits.MaxRetransmitCount)),
 		// Without a listener, an endpoint in TIME-WAIT ignores a SYN that reuses
 		// its ports. WireGuard's replay filter already rejects old duplicates.
 		new(tcpip.TCPTimeWaitTimeoutOption(0)),

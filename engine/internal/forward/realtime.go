@@ -39,9 +39,3 @@ func (d *realtimeDetector) isActive(now time.Time) bool {
 	defer d.mutex.Unlock()
 	return d.packetCount >= minRealtimePacketCount && now.Sub(d.lastPacketAt) <= maxRealtimePacketGap
 }
-
-// HasRealtimeTraffic reports whether any peer is in a call or a game, so that
-// latency matters more than throughput and CPU time.
-func (f *Forwarder) HasRealtimeTraffic() bool {
-	return f.realtime.isActive(time.Now())
-}

@@ -19,7 +19,7 @@ type tunDevice struct {
 }
 
 func newTUNDevice(forwarder *forward.Forwarder, bind *bind) *tunDevice {
-	return &tunDevice{forwarder: forwarder, bind: bind, moderator: wakeup.StartModerator(forwarder.HasRealtimeTraffic), events: make(chan tun.Event)}
+	return &tunDevice{forwarder: forwarder, bind: bind, moderator: wakeup.StartModerator(forwarder.GetDelayTolerance), events: make(chan tun.Event)}
 }
 
 // Read returns the packets for peers, and os.ErrClosed after Close.

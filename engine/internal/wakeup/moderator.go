@@ -25,16 +25,17 @@ const (
 	minBulkPacketCount = 18
 
 	// The interval between wakeups aims at this many packets per wakeup.
-	targetBatchSize         = 64
-	minInterval             = time.Millisecond
-	maxInterval             = 4 * time.Millisecond
-	latencyCriticalInterval = 500 * time.Microsecond
+	targetBatchSize = 64
+	minInterval     = time.Millisecond
+	maxInterval     = 4 * time.Millisecond
+	// A shorter suspension costs more than the wakeups that it saves.
+	minSuspension = 100 * time.Microsecond
 )
 
 // A Moderator is safe for concurrent use. It has no effect unless GOMAXPROCS
 // is 1.
 type Moderator struct {
-	isLatencyCritical func() bool
+	getDelayTolerance func() time.Duration
 	// traffic holds a token if packets passed since the last suspension.
 	traffic chan struct{}
 	closed  chan struct{}
@@ -47,9 +48,9 @@ type Moderator struct {
 }
 
 // StartModerator returns a running Moderator, which the caller closes. It
-// suspends only briefly while isLatencyCritical reports true.
-func StartModerator(isLatencyCritical func() bool) *Moderator {
-	m := &Moderator{isLatencyCritical: isLatencyCritical, traffic: make(chan struct{}, 1), closed: make(chan struct{})}
+// never suspends for longer than getDelayTolerance returns.
+func StartModerator(getDelayTolerance func() time.Duration) *Moderator {
+	m := &Moderator{getDelayTolerance: getDelayTolerance, traffic: make(chan struct{}, 1), closed: make(chan struct{})}
 	if runtime.GOMAXPROCS(0) == 1 {
 		go m.suspendBetweenBatches()
 	}
@@ -67,9 +68,6 @@ func (m *Moderator) RecordBatch(packetCount int, getPacketSize func(index int) i
 	defer m.mutex.Unlock()
 	if now := time.Now(); now.Sub(m.windowStartedAt) >= rateWindow {
 		m.interval = chooseInterval(m.bulkPacketCount, now.Sub(m.windowStartedAt))
-		if m.isLatencyCritical() {
-			m.interval = min(m.interval, latencyCriticalInterval)
-		}
 		m.windowStartedAt, m.bulkPacketCount = now, 0
 	}
 	for index := range packetCount {
@@ -101,7 +99,7 @@ func chooseInterval(bulkPacketCount int, elapsed time.Duration) time.Duration {
 func (m *Moderator) getInterval() time.Duration {
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
-	return m.interval
+	return min(m.interval, m.getDelayTolerance())
 }
 
 func (m *Moderator) suspendBetweenBatches() {
@@ -112,6 +110,9 @@ func (m *Moderator) suspendBetweenBatches() {
 		case <-m.traffic:
 		case <-m.closed:
 			return
+		}
+		if m.getInterval() < minSuspension {
+			continue
 		}
 		// Every packet already read is sent on before the thread is suspended.
 		for {
@@ -125,7 +126,7 @@ func (m *Moderator) suspendBetweenBatches() {
 		default:
 		}
 		// A saturated engine has used up the interval and is not suspended.
-		if remaining := m.getInterval() - time.Since(resumedAt); remaining > 0 {
+		if remaining := m.getInterval() - time.Since(resumedAt); remaining >= minSuspension {
 			suspendThread(remaining)
 		}
 		resumedAt = time.Now()
