@@ -84,7 +84,8 @@ func (r *packetRun) isCoveredBy(next header.TCP) bool {
 }
 
 func isPureACK(segment header.TCP) bool {
-	return segment.Flags() == header.TCPFlagAck && len(segment.Payload()) == 0 && !hasSACKBlocks(segment)
+	return segment.Flags() == header.TCPFlagAck && len(segment.Payload()) == 0 &&
+		len(segment.ParsedOptions().SACKBlocks) == 0
 }
 
 // isContinuedBy reports whether next carries the following bytes and otherwise

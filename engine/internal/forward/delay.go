@@ -1,10 +1,12 @@
 package forward
 
 import (
+	"slices"
 	"sync"
 	"time"
 
 	"gvisor.dev/gvisor/pkg/tcpip/header"
+	"gvisor.dev/gvisor/pkg/tcpip/seqnum"
 )
 
 const (
@@ -34,7 +36,11 @@ type lossDetector struct {
 }
 
 func (d *lossDetector) recordSegment(segment header.TCP) {
-	if hasSACKBlocks(segment) {
+	// A block below the cumulative ACK reports a duplicate, not a loss (RFC 2883).
+	ackNumber := seqnum.Value(segment.AckNumber())
+	if slices.ContainsFunc(segment.ParsedOptions().SACKBlocks, func(block header.SACKBlock) bool {
+		return ackNumber.LessThan(block.Start)
+	}) {
 		d.mutex.Lock()
 		defer d.mutex.Unlock()
 		d.lastLossAt = time.Now()
@@ -45,8 +51,4 @@ func (d *lossDetector) getLossFreeDuration(now time.Time) time.Duration {
 	d.mutex.Lock()
 	defer d.mutex.Unlock()
 	return now.Sub(d.lastLossAt)
-}
-
-func hasSACKBlocks(segment header.TCP) bool {
-	return len(segment.ParsedOptions().SACKBlocks) > 0
 }
