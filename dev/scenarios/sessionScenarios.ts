@@ -1,4 +1,5 @@
 import {CELLULAR_UPSTREAM} from 'dev/standIns/FakeSharingBackend';
+import {toLimitsForm} from 'src/clients/limitsForm';
 import type {ErrorCode} from 'src/services/appError';
 
 import type {Scenario} from './ScenarioPhone';
@@ -35,6 +36,17 @@ export const sessionScenarios: Record<string, Scenario> = {
   'vpn-on-phone': async phone => {
     await launchSharing(phone);
     phone.services.sharing.setUpstream({...CELLULAR_UPSTREAM, isVpn: true});
+  },
+  'two-clients-paused': async phone => {
+    await launchSharing(phone);
+    const limits = toLimitsForm({dataLimitBytes: 1e9});
+    for (const name of ['Laptop', 'Steam Deck']) {
+      await phone.runtime.clients.setClientLimits(
+        phone.getClient(name).id,
+        limits,
+      );
+    }
+    phone.runSession(8);
   },
   stopping: async phone => {
     await launchSharing(phone);

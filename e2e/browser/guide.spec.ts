@@ -129,3 +129,22 @@ test('a client that is off can be turned on in the guide', async ({app}) => {
 
   await expect(app.getText('Waiting for Guest phone')).toBeVisible();
 });
+
+test('progress reports no traffic while the phone has no upstream', async ({
+  app,
+}) => {
+  await app.openScenario('no-upstream');
+
+  await app.openGuide('Laptop');
+
+  await expect(app.getText('No internet upstream')).toBeVisible();
+  await expect(app.getImage('2 of 3 stages reached')).toBeVisible();
+});
+
+test('an outdated client is told to replace its tunnel', async ({app}) => {
+  await app.openScenario('idle');
+
+  await app.openGuide('Kitchen iPad');
+
+  await expect(app.getText('Its configuration has changed')).toBeVisible();
+});

@@ -118,3 +118,16 @@ test('a tap on the notification returns to Home', async ({app, page}) => {
 
   await expect(app.sessionState).toBeVisible();
 });
+
+test('with two paused clients, Home leads to their rows to resume one', async ({
+  app,
+}) => {
+  await app.openScenario('two-clients-paused');
+  await expect(app.getText('2 clients are paused')).toBeVisible();
+
+  await app.press('Show clients');
+  await app.press('Resume Steam Deck');
+
+  await app.goHome();
+  await expect(app.getText('Laptop is paused')).toBeVisible();
+});

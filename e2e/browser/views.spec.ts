@@ -18,6 +18,7 @@ for (const view of VIEWS) {
     for (const colorScheme of ['light', 'dark'] as const) {
       await test.step(`contrast and labels, ${colorScheme}`, async () => {
         await page.emulateMedia({colorScheme});
+        await app.waitForRender();
         await expect.poll(() => findAccessibilityViolations(page)).toEqual([]);
       });
     }
@@ -27,6 +28,7 @@ for (const view of VIEWS) {
     for (const viewport of [LANDSCAPE_VIEWPORT, NARROW_VIEWPORT]) {
       await test.step(`${viewport.width} dp wide`, async () => {
         await page.setViewportSize(viewport);
+        await app.waitForRender();
         await expect.poll(() => findHorizontalOverflows(page)).toEqual([]);
       });
     }

@@ -12,7 +12,7 @@ export const errorText: Record<ErrorCode, {title: string; message: string}> = {
   },
   NO_ENABLED_CLIENTS: {
     title: 'No client to share with',
-    message: 'Sharing needs at least one client that is turned on.',
+    message: 'At least one client must be turned on.',
   },
   NO_UPSTREAM: {
     title: 'This phone has no internet',
@@ -73,7 +73,8 @@ export const errorText: Record<ErrorCode, {title: string; message: string}> = {
   },
   KEYSTORE_UNAVAILABLE: {
     title: 'The phone’s key store isn’t available',
-    message: 'Unlock the phone and try again. If that fails, restart it.',
+    message:
+      'Try again, or restart the phone. If a key is lost for good, regenerate it or erase all credentials.',
   },
   STORAGE_FAILED: {
     title: 'The phone’s storage didn’t respond',

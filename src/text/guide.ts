@@ -18,7 +18,12 @@ export const guideText = {
     caption:
       'Lets a second VPN or WSL run. Windows then no longer blocks traffic outside the tunnel.',
   },
-  sharingOn: 'Sharing is on. “No internet” is normal until step 4.',
+  outdatedConfiguration: {
+    title: 'Its configuration has changed',
+    message: 'Delete the old tunnel on the device, then import this one.',
+  },
+  sharingOn:
+    'Sharing is on. It’s normal for the device to say “No internet” until step 4.',
   sharingOff: 'The network appears once sharing is on.',
   startSharing: 'Start sharing',
   network: 'Network',
@@ -64,6 +69,10 @@ export const guideProgressText = {
   handshake: (name: string) => ({
     title: `${shortenName(name)} reached this phone`,
     message: 'The handshake worked. Open a website to finish the check.',
+  }),
+  noUpstream: (name: string) => ({
+    title: `${shortenName(name)} reached this phone`,
+    message: 'Its setup is done. Only this phone’s internet is missing.',
   }),
   traffic: (name: string) => ({
     title: `${shortenName(name)} is connected`,

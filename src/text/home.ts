@@ -31,6 +31,7 @@ export const homeText = {
   download: 'Download',
   upload: 'Upload',
   formatTotal: (bytes: string): string => `${bytes} total`,
+  emptyChart: 'Live traffic shows here while you share.',
   describeChart: (peakDownload: string, peakUpload: string): string =>
     `Last minute: up to ${peakDownload} down and ${peakUpload} up`,
 
@@ -100,13 +101,13 @@ export const homeText = {
   diagnosticsCaption: 'See why a device is offline',
   noClients: 'None yet',
   countEnabled: (count: number): string => `${count} enabled`,
-  listOnline: (names: string[]): string => {
+  listConnected: (names: string[]): string => {
     const [first, second] = names.slice(0, 2).map(shortenName);
     if (names.length === 1) {
-      return `${first} is online`;
+      return `${first} is connected`;
     }
     return names.length === 2
-      ? `${first} and ${second} are online`
-      : `${first} and ${names.length - 1} others are online`;
+      ? `${first} and ${second} are connected`
+      : `${first} and ${names.length - 1} others are connected`;
   },
 };

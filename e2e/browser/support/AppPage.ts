@@ -33,6 +33,14 @@ export class AppPage {
     await this.root.getByRole('heading').first().waitFor();
   }
 
+  /** Resolves once a change of theme or window size has been rendered. */
+  async waitForRender(): Promise<void> {
+    await this.page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(resolve => requestIdleCallback(resolve));
+    });
+  }
+
   getByTestId(testId: string): Locator {
     return this.root.getByTestId(testId).filter({visible: true});
   }

@@ -99,6 +99,11 @@ const CLIENT_DETAIL_VIEWS = [
 ];
 
 const GUIDE_VIEWS = [
+  defineView('guide-outdated', 'active', app => app.openGuide('iPad')),
+  defineView('guide-no-upstream', 'no-upstream', async app => {
+    await app.openGuide('Laptop');
+    await app.getByTestId('connection-progress').scrollIntoViewIfNeeded();
+  }),
   defineView('choose-client', 'active', app => app.press(/^Connect a device/)),
   ...Object.entries({
     windows: 'Windows',
@@ -162,7 +167,7 @@ const LIMIT_VIEWS = [
     await app.openClient('Laptop');
     await app.press(/^Data limit/);
     await app.getField('Data per session').fill('1,500');
-    await app.getField('Data per session').blur();
+    await app.press('Save');
   }),
 ];
 

@@ -9,7 +9,7 @@ import {usePalette} from 'src/theme/theme';
 
 import {createLinePath} from './chartPath';
 
-const HEIGHT = 96;
+export const CHART_HEIGHT = 96;
 /** 1 Mbps, so that keepalives do not look like heavy traffic. */
 const MIN_SCALE_BYTES = 125_000;
 
@@ -33,11 +33,10 @@ export function TrafficChart({samples}: TrafficChartProps): ReactElement {
   const area = {
     width,
     top: 8,
-    bottom: HEIGHT - 12,
+    bottom: CHART_HEIGHT - 12,
     maxValue: Math.max(peakDownload, peakUpload, MIN_SCALE_BYTES),
   };
   const downloadPath = createLinePath(downloads, area);
-  const hasSamples = samples.length > 0;
 
   return (
     <View
@@ -49,35 +48,36 @@ export function TrafficChart({samples}: TrafficChartProps): ReactElement {
       )}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={styles.chart}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={CHART_HEIGHT}>
         <Defs>
           <LinearGradient id="downloadFill" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={palette.accent} stopOpacity={0.26} />
             <Stop offset="1" stopColor={palette.accent} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        {hasSamples && (
-          <Path d={`${downloadPath}V${HEIGHT}H0Z`} fill="url(#downloadFill)" />
-        )}
+
+        <Path
+          d={`${downloadPath}V${CHART_HEIGHT}H0Z`}
+          fill="url(#downloadFill)"
+        />
         <Path
           d={createLinePath(uploads, area)}
           fill="none"
-          stroke={hasSamples ? palette.info : palette.divider}
+          stroke={palette.info}
           strokeWidth={2}
         />
-        {hasSamples && (
-          <Path
-            d={downloadPath}
-            fill="none"
-            stroke={palette.accent}
-            strokeWidth={2}
-          />
-        )}
+
+        <Path
+          d={downloadPath}
+          fill="none"
+          stroke={palette.accent}
+          strokeWidth={2}
+        />
       </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: {height: HEIGHT},
+  chart: {height: CHART_HEIGHT},
 });

@@ -5,6 +5,7 @@ import {Button} from 'src/components/buttons/Button';
 import {PillSelector} from 'src/components/inputs/PillSelector';
 import {Screen} from 'src/components/layout/Screen';
 import {DiagnosticsRow} from 'src/components/rows/DiagnosticsRow';
+import {UpstreamNotice} from 'src/components/session/UpstreamNotice';
 import {useClient} from 'src/hooks/useClient';
 import type {ScreenProps} from 'src/navigation/routes';
 import {clientText} from 'src/text/clients';
@@ -75,6 +76,7 @@ export function ConnectGuideScreen({
         title={guideText.steps.activate}
         {...steps.activate}
       />
+      <UpstreamNotice />
       <ConnectionProgress client={client} />
       <DiagnosticsRow tone="indigo" />
     </Screen>

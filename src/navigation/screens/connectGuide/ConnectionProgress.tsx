@@ -21,6 +21,7 @@ const STAGE_APPEARANCES = {
   waiting: {tone: 'info', isPending: true, reachedCount: 0},
   joined: {tone: 'info', isPending: true, reachedCount: 1},
   handshake: {tone: 'info', isPending: true, reachedCount: 2},
+  noUpstream: {tone: 'neutral', isPending: false, reachedCount: 2},
   traffic: {tone: 'success', isPending: false, reachedCount: 3},
 } as const;
 

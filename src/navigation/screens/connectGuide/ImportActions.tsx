@@ -8,8 +8,12 @@ import {
   type ExportKind,
   useExportFlow,
 } from 'src/components/export/useExportFlow';
+import {Notice} from 'src/components/feedback/Notice';
+import {useAppSelector} from 'src/hooks/useAppSelector';
+import {selectClientStatus} from 'src/redux/clientSelectors';
 import type {Client} from 'src/storage/profile';
 import {exportText} from 'src/text/exports';
+import {guideText} from 'src/text/guide';
 
 type ImportActionsProps = {
   client: Client;
@@ -23,12 +27,18 @@ export function ImportActions({
   canScan,
 }: ImportActionsProps): ReactElement {
   const flow = useExportFlow(client.id, variant);
+  const isOutdated = useAppSelector(
+    state => selectClientStatus(state, client) === 'needsConfiguration',
+  );
   const kinds: ExportKind[] = canScan
     ? ['qrCode', 'save', 'share']
     : ['save', 'share'];
 
   return (
     <>
+      {isOutdated && (
+        <Notice tone="warning" {...guideText.outdatedConfiguration} />
+      )}
       <PillRow>
         {kinds.map((kind, index) => (
           <Pill

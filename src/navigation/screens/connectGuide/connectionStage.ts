@@ -3,7 +3,7 @@ import {
   selectConnectedClients,
   selectPeerStats,
 } from 'src/redux/clientSelectors';
-import {selectSession} from 'src/redux/selectors';
+import {selectSession, selectUpstream} from 'src/redux/selectors';
 import type {RootState} from 'src/redux/store';
 import type {Client} from 'src/storage/profile';
 
@@ -18,6 +18,7 @@ export type ConnectionStage =
   | 'waiting'
   | 'joined'
   | 'handshake'
+  | 'noUpstream'
   | 'traffic';
 
 export function selectConnectionStage(
@@ -31,6 +32,9 @@ export function selectConnectionStage(
   }
   if (session.state !== 'active') {
     return session.state === 'starting' ? 'starting' : 'notSharing';
+  }
+  if (status === 'connected' && selectUpstream(state) === null) {
+    return 'noUpstream';
   }
   if (status === 'connected') {
     const {openFlows, txBytes} = selectPeerStats(state, client);

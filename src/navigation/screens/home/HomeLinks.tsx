@@ -17,7 +17,7 @@ import {homeText} from 'src/text/home';
 function selectClientsCaption(state: RootState): string {
   const connectedClients = selectConnectedClients(state);
   if (connectedClients.length > 0) {
-    return homeText.listOnline(connectedClients.map(client => client.name));
+    return homeText.listConnected(connectedClients.map(client => client.name));
   }
   return selectClients(state).length === 0
     ? homeText.noClients

@@ -2,13 +2,14 @@ import type {ReactElement} from 'react';
 
 import {ErrorNotice} from 'src/components/feedback/ErrorNotice';
 import {FailureNotice} from 'src/components/session/FailureNotice';
+import {UpstreamNotice} from 'src/components/session/UpstreamNotice';
 import {useAppSelector} from 'src/hooks/useAppSelector';
 import {selectClients} from 'src/redux/clientSelectors';
 import {selectSession} from 'src/redux/selectors';
 
-import {ActiveNotices} from './ActiveNotices';
 import {CleanupRemedy} from './CleanupRemedy';
 import {FirstUseCard} from './FirstUseCard';
+import {PausedClientsNotice} from './PausedClientsNotice';
 import {StepList} from './StepList';
 import {TrafficCard} from './TrafficCard';
 import {listCleanupResults, listCleanupSteps, listStartSteps} from './steps';
@@ -29,7 +30,8 @@ export function SessionDetails(): ReactElement {
     case 'active':
       return (
         <>
-          <ActiveNotices />
+          <UpstreamNotice />
+          <PausedClientsNotice />
           <TrafficCard />
         </>
       );

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {TrafficChart} from 'src/components/graphics/TrafficChart';
+import {CHART_HEIGHT, TrafficChart} from 'src/components/graphics/TrafficChart';
 import {Icon} from 'src/components/icons/Icon';
 import {Card} from 'src/components/layout/Card';
 import {AppText} from 'src/components/text/AppText';
@@ -55,6 +55,13 @@ function RateFigure({direction}: RateFigureProps): ReactElement {
 
 function LiveChart(): ReactElement {
   const samples = useAppSelector(state => selectTraffic(state).samples);
+  if (samples.length === 0) {
+    return (
+      <View style={styles.emptyChart}>
+        <Caption isCentered>{homeText.emptyChart}</Caption>
+      </View>
+    );
+  }
   return <TrafficChart samples={samples} />;
 }
 
@@ -72,6 +79,11 @@ export function TrafficCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {padding: 0},
+  emptyChart: {
+    justifyContent: 'center',
+    minHeight: CHART_HEIGHT,
+    padding: GUTTER,
+  },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
