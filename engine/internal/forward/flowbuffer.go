@@ -17,7 +17,7 @@ const (
 	// A send buffer bounds the data in flight, and so the queue that a download
 	// builds in front of the radio, where calls wait behind it.
 	sendBufferDuration         = 40 * time.Millisecond
-	realtimeSendBufferDuration = 2 * time.Millisecond
+	realtimeSendBufferDuration = time.Millisecond
 	receiveBufferDuration      = 200 * time.Millisecond
 
 	// quotaShareDivisor makes buffers grow less as the quota runs out, so that
@@ -37,9 +37,10 @@ type flowBuffer struct {
 	// isWithinSize reports whether the buffered data fits the applied size.
 	isWithinSize func() bool
 
-	mutex       sync.Mutex
-	size        int
-	chargedSize int
+	mutex          sync.Mutex
+	size           int
+	chargedSize    int
+	targetDuration time.Duration
 	// A period lasts until one buffer's worth of data has passed.
 	periodStartedAt time.Time
 	periodByteCount int
@@ -91,26 +92,42 @@ func (b *flowBuffer) getSize() int {
 
 // recordTransfer accounts for byteCount bytes that passed through the buffer.
 // The buffer grows quickly and shrinks slowly, so that a pause of the radio
-// costs little throughput.
+// costs little throughput. Only a shorter target duration applies at once.
 func (b *flowBuffer) recordTransfer(byteCount int) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	b.periodByteCount += byteCount
-	if b.periodByteCount < b.size || b.isReleased {
-		return
+	previousDuration := b.targetDuration
+	b.targetDuration = b.getTargetDuration()
+
+	switch {
+	case b.targetDuration < previousDuration:
+		b.startPeriod(scaleSize(b.size, b.targetDuration, previousDuration))
+	case b.periodByteCount >= b.size:
+		targetSize := scaleSize(b.periodByteCount, b.targetDuration, time.Since(b.periodStartedAt))
+		b.startPeriod(min(max(targetSize, b.size-b.size/8), 2*b.size))
 	}
-	now := time.Now()
-	elapsed := max(now.Sub(b.periodStartedAt), time.Microsecond)
-	targetSize := int(int64(b.periodByteCount) * int64(b.getTargetDuration()) / int64(elapsed))
+}
+
+func scaleSize(size int, numerator, denominator time.Duration) int {
+	return int(int64(size) * int64(numerator) / int64(max(denominator, time.Microsecond)))
+}
+
+// startPeriod resizes the buffer and restarts the measurement. The caller
+// holds the mutex.
+func (b *flowBuffer) startPeriod(size int) {
 	previousSize := b.size
-	b.resize(min(max(targetSize, b.size-b.size/8, b.minSize), 2*b.size, b.maxSize))
+	b.resize(min(max(size, b.minSize), b.maxSize))
 	// The bytes that fill added space have not passed through the link.
-	b.periodStartedAt, b.periodByteCount = now, min(previousSize-b.size, 0)
+	b.periodStartedAt, b.periodByteCount = time.Now(), min(previousSize-b.size, 0)
 }
 
 // resize grows the buffer as far towards size as the quota allows, or shrinks
 // it. The caller holds the mutex.
 func (b *flowBuffer) resize(size int) {
+	if b.isReleased {
+		return
+	}
 	growth := min(size-b.chargedSize, b.quota.Available()/quotaShareDivisor)
 	if growth > 0 && b.quota.Acquire(growth) {
 		b.chargedSize += growth
@@ -137,9 +154,7 @@ func (b *flowBuffer) resize(size int) {
 func (b *flowBuffer) shrinkToMinimum() {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
-	if !b.isReleased {
-		b.resize(b.minSize)
-	}
+	b.resize(b.minSize)
 }
 
 // release returns the charge to the quota and ends all resizing.

@@ -41,6 +41,19 @@ func TestBufferFollowsTheRateUpAndDown(t *testing.T) {
 	})
 }
 
+func TestShorterTargetDurationShrinksBufferAtOnce(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		b := newTestBuffer(quota.New(testQuotaSize), true)
+		transferForOneSecond(b, 20e6)
+		previousSize := b.getSize()
+
+		b.getTargetDuration = func() time.Duration { return 5 * time.Millisecond }
+		b.recordTransfer(1)
+
+		require.Equal(t, previousSize/4, b.getSize())
+	})
+}
+
 func TestIdleBufferReturnsItsCharge(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		bufferBytes := quota.New(testQuotaSize)

@@ -120,7 +120,7 @@ func (m *udpMapping) handleReply(payload []byte, source netip.AddrPort) {
 	m.lastActiveAt = now
 	m.mutex.Unlock()
 
-	m.peer.forwarder.realtime.recordDatagram(len(payload), now)
+	m.peer.forwarder.realtime.recordDatagram(source.Port(), len(payload), now)
 	if m.peer.downloadLimiter.AllowDatagram(len(payload)) {
 		m.peer.forwarder.outbound.sendDatagram(source, m.client, payload)
 	}
