@@ -1,4 +1,5 @@
 import {TestPhone} from 'dev/standIns/TestPhone';
+import {selectClientStatus} from 'src/redux/clientSelectors';
 import {selectProfile} from 'src/redux/selectors';
 
 import {SHARED_FILE_LIFETIME_MS} from './ExportService';
@@ -54,6 +55,23 @@ PersistentKeepalive = 25
       'Endpoint = 192.168.16.1:51820',
     );
   });
+});
+
+test('a regenerate during a slow export marks the exported keys as outdated', async () => {
+  const {phone, id, exporter, clients} = await setUpExport();
+  phone.services.secrets.script.setDefaultResult('readSecret', {
+    kind: 'delay',
+    delayMs: 2000,
+  });
+  void exporter.readConfiguration(id);
+  await phone.timer.advanceTime(3000);
+
+  void clients.regenerateKeys(id);
+  await phone.timer.advanceTime(1000);
+
+  expect(selectClientStatus(phone.getState(), phone.getClient('Laptop'))).toBe(
+    'needsConfiguration',
+  );
 });
 
 describe('saving', () => {

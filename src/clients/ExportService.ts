@@ -35,14 +35,22 @@ export class ExportService {
     clientId: string,
     variant: ConfigurationVariant = 'standard',
   ): Promise<string> {
-    const profile = this.profiles.getProfile();
-    const client = getClient(profile, clientId);
-    const secrets = {
-      privateKey: await this.secrets.readSecret(client.privateKeyRef),
-      presharedKey: await this.secrets.readSecret(client.presharedKeyRef),
-    };
-    await this.recordFirstExport(clientId);
-    return formatConfiguration(profile, client, secrets, variant);
+    await this.discardCachedFiles();
+    let text = '';
+    // In the write queue, so that the keys cannot change between the reads.
+    await this.profiles.update(async profile => {
+      const client = getClient(profile, clientId);
+      const secrets = {
+        privateKey: await this.secrets.readSecret(client.privateKeyRef),
+        presharedKey: await this.secrets.readSecret(client.presharedKeyRef),
+      };
+      text = formatConfiguration(profile, client, secrets, variant);
+      // A later export proves nothing about the device; only a handshake does.
+      return client.exportedConfiguration === null
+        ? replaceClient(profile, markConfigurationCurrent(client, profile))
+        : profile;
+    });
+    return text;
   }
 
   async saveConfiguration(
@@ -93,20 +101,9 @@ export class ExportService {
     clientId: string,
     variant: ConfigurationVariant,
   ): Promise<CachedFile> {
-    await this.discardCachedFiles();
     const text = await this.readConfiguration(clientId, variant);
     const client = getClient(this.profiles.getProfile(), clientId);
     const fileName = getConfigurationFileName(client, variant);
     return this.services.files.writeCachedFile(fileName, text);
-  }
-
-  /** A later export proves nothing about the device; only a handshake does. */
-  private recordFirstExport(clientId: string): Promise<void> {
-    return this.profiles.update(profile => {
-      const client = getClient(profile, clientId);
-      return client.exportedConfiguration === null
-        ? replaceClient(profile, markConfigurationCurrent(client, profile))
-        : profile;
-    });
   }
 }

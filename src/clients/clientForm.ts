@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {DEVICE_TYPES} from 'src/storage/profile';
 import {validationText} from 'src/text/validation';
 
-export const MAX_CLIENT_NAME_LENGTH = 200;
+const MAX_CLIENT_NAME_LENGTH = 200;
 
 const BLANK_RUN = /[\s\p{Cc}]+/gu;
 const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;

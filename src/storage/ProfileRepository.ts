@@ -76,7 +76,7 @@ export class ProfileRepository {
    */
   erase(): Promise<void> {
     return this.queue.runExclusive(async () => {
-      await this.record.remove();
+      await this.rollBackOnFailure(this.record.remove());
       this.profile = null;
       await this.secrets.deleteSecrets(await this.secrets.listRefs());
       await this.commit(await this.createProfile());
@@ -89,8 +89,23 @@ export class ProfileRepository {
   }
 
   private async commit(profile: Profile): Promise<void> {
-    await this.record.write(profile);
+    await this.rollBackOnFailure(this.record.write(profile));
     this.publish(profile);
+  }
+
+  /**
+   * A write that timed out can still reach the disk, and would take effect at
+   * the next launch. The store works in order, so one more write undoes it.
+   */
+  private async rollBackOnFailure(write: Promise<void>): Promise<void> {
+    try {
+      await write;
+    } catch (error) {
+      if (this.profile) {
+        this.record.write(this.profile).catch(() => {});
+      }
+      throw error;
+    }
   }
 
   private publish(profile: Profile): void {

@@ -1,7 +1,7 @@
-import {AppError, toAppError} from 'src/services/appError';
+import {AppError} from 'src/services/appError';
 import type {PlatformServices} from 'src/services/platformServices';
-import {withTimeout} from 'src/services/timer';
 
+import {callStore} from './callStore';
 import {generateIdentifier} from './identifiers';
 
 type SecretServices = Pick<
@@ -14,7 +14,9 @@ export class SecretRepository {
   constructor(private readonly services: SecretServices) {}
 
   async readSecret(ref: string): Promise<string> {
-    const secret = await this.guardCall(this.services.secrets.readSecret(ref));
+    const secret = await this.callKeyStore(
+      this.services.secrets.readSecret(ref),
+    );
     if (secret === null) {
       throw new AppError('KEYSTORE_UNAVAILABLE', `No entry for ref ${ref}`);
     }
@@ -28,28 +30,21 @@ export class SecretRepository {
    */
   async addSecret(secret: string): Promise<string> {
     const ref = generateIdentifier(this.services.getRandomBytes);
-    await this.guardCall(this.services.secrets.writeSecret(ref, secret));
+    await this.callKeyStore(this.services.secrets.writeSecret(ref, secret));
     return ref;
   }
 
   async deleteSecrets(refs: string[]): Promise<void> {
     for (const ref of refs) {
-      await this.guardCall(this.services.secrets.deleteSecret(ref));
+      await this.callKeyStore(this.services.secrets.deleteSecret(ref));
     }
   }
 
   listRefs(): Promise<string[]> {
-    return this.guardCall(this.services.secrets.listRefs());
+    return this.callKeyStore(this.services.secrets.listRefs());
   }
 
-  private async guardCall<Result>(call: Promise<Result>): Promise<Result> {
-    try {
-      return await withTimeout(this.services.timer, call, {
-        operationName: 'Key store access',
-        errorCode: 'KEYSTORE_UNAVAILABLE',
-      });
-    } catch (error) {
-      throw toAppError(error, 'KEYSTORE_UNAVAILABLE');
-    }
+  private callKeyStore<Result>(call: Promise<Result>): Promise<Result> {
+    return callStore(this.services.timer, call, 'KEYSTORE_UNAVAILABLE');
   }
 }

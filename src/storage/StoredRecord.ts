@@ -1,11 +1,12 @@
 import {z} from 'zod';
 
-import {AppError, toAppError} from 'src/services/appError';
+import {AppError} from 'src/services/appError';
 import type {PlatformServices} from 'src/services/platformServices';
-import {withTimeout} from 'src/services/timer';
+
+import {callStore} from './callStore';
 
 /** Raise this only together with a migration and a new fixture. */
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 const envelopeSchema = z.object({schemaVersion: z.int().positive()});
 
@@ -24,7 +25,9 @@ export class StoredRecord<Value extends object> {
    * RECORD_CORRUPT or RECORD_TOO_NEW.
    */
   async read(): Promise<Value | null> {
-    const text = await this.guardCall(this.services.records.getItem(this.key));
+    const text = await this.callRecordStore(
+      this.services.records.getItem(this.key),
+    );
     if (text === null) {
       return null;
     }
@@ -41,11 +44,11 @@ export class StoredRecord<Value extends object> {
 
   write(value: Value): Promise<void> {
     const text = JSON.stringify({schemaVersion: SCHEMA_VERSION, ...value});
-    return this.guardCall(this.services.records.setItem(this.key, text));
+    return this.callRecordStore(this.services.records.setItem(this.key, text));
   }
 
   remove(): Promise<void> {
-    return this.guardCall(this.services.records.removeItem(this.key));
+    return this.callRecordStore(this.services.records.removeItem(this.key));
   }
 
   private parseJson(text: string): unknown {
@@ -69,14 +72,7 @@ export class StoredRecord<Value extends object> {
     return result.data;
   }
 
-  private async guardCall<Result>(call: Promise<Result>): Promise<Result> {
-    try {
-      return await withTimeout(this.services.timer, call, {
-        operationName: `Access to ${this.key}`,
-        errorCode: 'STORAGE_FAILED',
-      });
-    } catch (error) {
-      throw toAppError(error, 'STORAGE_FAILED');
-    }
+  private callRecordStore<Result>(call: Promise<Result>): Promise<Result> {
+    return callStore(this.services.timer, call, 'STORAGE_FAILED');
   }
 }

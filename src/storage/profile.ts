@@ -20,9 +20,9 @@ const timeSchema = z.number();
 const groupSettingsSchema = z.object({
   id: identifierSchema,
   band: z.enum(BANDS),
-  nameSuffix: z.string().min(1),
+  nameSuffix: z.string().regex(/^[A-Za-z0-9-]{1,20}$/),
   passphraseRef: identifierSchema,
-  tunnelPort: z.int().positive(),
+  tunnelPort: z.int().min(1024).max(65535),
   settingsVersion: z.int().positive(),
   updatedAt: timeSchema,
 });

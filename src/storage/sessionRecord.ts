@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {SESSION_ERROR_CODES} from 'src/services/appError';
 import {BANDS} from 'src/services/sharingBackend';
 
 import {type RecordServices, StoredRecord} from './StoredRecord';
@@ -32,7 +33,7 @@ const sessionRecordSchema = z.object({
   ownerIp: z.string().nullable(),
   startedAt: z.number().nullable(),
   settingsVersion: z.int().nullable(),
-  errorCode: z.string().nullable(),
+  errorCode: z.enum(SESSION_ERROR_CODES).nullable(),
   errorDetail: z.string().nullable(),
   ownedResources: z.array(z.enum(RESOURCES)),
 });

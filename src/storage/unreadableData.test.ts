@@ -75,3 +75,17 @@ test('opens with a full disk', async () => {
 
   expect(relaunched.getClients()).toEqual(phone.getClients());
 });
+
+test('undoes a write that was reported as failed but reached the disk', async () => {
+  const phone = await TestPhone.launchWithClients('Laptop');
+  const {records} = phone.services;
+  jest.spyOn(records, 'setItem').mockImplementationOnce(async (key, value) => {
+    records.entries.set(key, value);
+    throw new Error('Injected failure');
+  });
+  await expect(phone.addClient('Tablet')).rejects.toThrow();
+
+  const relaunched = await phone.relaunch();
+
+  expect(relaunched.getClients()).toEqual(phone.getClients());
+});
