@@ -73,6 +73,33 @@ describe('while sharing', () => {
     expect(getCheck('dns')?.status).toBe('warning');
   });
 
+  test('new DNS failures are noticed after many good lookups', () => {
+    reportDns(5000, 0);
+    phone.services.sharing.emitTicks(60);
+
+    reportDns(5020, 20);
+
+    expect(getCheck('dns')?.status).toBe('warning');
+  });
+
+  test('the DNS warning ends a minute after the failures', () => {
+    reportDns(20, 20);
+    phone.services.sharing.emitTicks(60);
+
+    reportDns(30, 20);
+
+    expect(getCheck('dns')?.status).toBe('ok');
+  });
+
+  test('the cause of a session that ended is shown', async () => {
+    phone.services.sharing.reportFailure('GROUP_LOST');
+    await phone.timer.advanceTime(0);
+
+    expect(getCheck('lastFailure')?.message).toBe(
+      'The Wi-Fi network was shut down.',
+    );
+  });
+
   test('restricted battery use leads to battery settings', async () => {
     phone.services.device.batteryUsage = 'restricted';
 

@@ -1,7 +1,12 @@
 import type {ErrorCode} from 'src/services/appError';
 import type {SystemSettingsPage} from 'src/services/platformServices';
 import {type Group, getBandOfFrequency} from 'src/services/sharingBackend';
-import {listConnectedClients, listPausedClients} from 'src/session/traffic';
+import {getSessionFailure} from 'src/session/session';
+import {
+  getRecentDnsCounters,
+  listConnectedClients,
+  listPausedClients,
+} from 'src/session/traffic';
 import {checkText} from 'src/text/diagnostics';
 import {errorText} from 'src/text/errors';
 
@@ -59,7 +64,10 @@ function checkActiveGroup({frequencyMhz, stationCount}: Group): Finding {
   const band = getBandOfFrequency(frequencyMhz);
   return band === '5' && stationCount === 0
     ? {status: 'warning', ...checkText.groupEmptyOn5Ghz, fix: 'home'}
-    : {status: 'ok', ...checkText.groupOn(band, frequencyMhz, stationCount)};
+    : {
+        status: 'ok',
+        ...checkText.describeGroup(band, frequencyMhz, stationCount),
+      };
 }
 
 function checkStoppedGroup(errorCode: ErrorCode | null): Finding {
@@ -79,10 +87,22 @@ function checkGroup({session, radioErrorCode}: Snapshot): Finding {
     case 'idle':
       return checkStoppedGroup(radioErrorCode);
     case 'cleanupIncomplete':
-      return {status: 'problem', ...checkText.groupLeftBehind, fix: 'home'};
+      return {status: 'problem', ...checkText.cleanupIncomplete, fix: 'home'};
     default:
       return {status: 'inactive', ...checkText.groupChanging};
   }
+}
+
+function checkLastFailure({session, radioErrorCode}: Snapshot): Finding | null {
+  const code = getSessionFailure(session)?.code;
+  // The group check already reports a cause that persists.
+  return code === undefined || code === radioErrorCode
+    ? null
+    : {
+        status: 'warning',
+        ...checkText.describeLastFailure(errorText[code].title),
+        fix: 'home',
+      };
 }
 
 /** Finds the commonest set-up mistake: joining the Wi-Fi and stopping there. */
@@ -95,7 +115,7 @@ function checkTunnels({session, profile, traffic}: Snapshot): Finding | null {
     listConnectedClients(profile.clients, traffic).length -
     listPausedClients(profile.clients, traffic).length;
   return missingCount > 0
-    ? {status: 'warning', ...checkText.tunnelsMissing(missingCount)}
+    ? {status: 'warning', ...checkText.describeMissingTunnels(missingCount)}
     : null;
 }
 
@@ -112,7 +132,7 @@ function checkVpn({upstream}: Snapshot): Finding {
 }
 
 function checkDns({traffic}: Snapshot): Finding {
-  const {queryCount, failureCount} = traffic.dns;
+  const {queryCount, failureCount} = getRecentDnsCounters(traffic);
   if (queryCount === 0) {
     return {status: 'inactive', ...checkText.dnsUnused};
   }
@@ -122,13 +142,14 @@ function checkDns({traffic}: Snapshot): Finding {
   return isFailing
     ? {
         status: 'warning',
-        ...checkText.dnsFailing(failureCount, queryCount),
+        ...checkText.describeFailingDns(failureCount, queryCount),
         fix: 'network',
       }
-    : {status: 'ok', ...checkText.dnsWorking(failureCount, queryCount)};
+    : {status: 'ok', ...checkText.describeWorkingDns(failureCount, queryCount)};
 }
 
 const CHECKS = {
+  lastFailure: checkLastFailure,
   group: checkGroup,
   tunnels: checkTunnels,
   upstream: checkUpstream,

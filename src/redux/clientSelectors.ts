@@ -5,7 +5,7 @@ import {
   getClientStatus,
   getLastHandshakeAt,
 } from 'src/session/clientStatus';
-import {type PeerStats, getSessionHandshakeAt} from 'src/session/peerStats';
+import type {PeerStats} from 'src/session/peerStats';
 import {
   getPeerStats,
   listConnectedClients,
@@ -78,10 +78,3 @@ export const selectLastHandshakeAt = (
   state: RootState,
   client: Client,
 ): number | null => getLastHandshakeAt(client, selectPeerStats(state, client));
-
-/** Null until the client's present keys complete a handshake in this session. */
-export const selectSessionHandshakeAt = (
-  state: RootState,
-  client: Client,
-): number | null =>
-  getSessionHandshakeAt(client, selectPeerStats(state, client));

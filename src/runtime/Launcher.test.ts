@@ -79,6 +79,15 @@ describe('erase', () => {
     expect([...entries.values()].map(isOld)).toEqual([false, false]);
   });
 
+  test("clears the last session's failure", async () => {
+    const phone = await TestPhone.launch();
+    await phone.runtime.session.startSharing();
+
+    await phone.runtime.launcher.eraseAllCredentials();
+
+    expect(phone.getState().session).toEqual({state: 'idle', failure: null});
+  });
+
   test('is refused while the engine could not be stopped', async () => {
     const phone = await TestPhone.launchSharing('Laptop');
     phone.services.sharing.script.setNextResults('stopTunnel', {kind: 'fail'});

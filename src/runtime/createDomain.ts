@@ -37,7 +37,7 @@ export function createDomain(services: PlatformServices): Domain {
     profiles,
     journal,
     upstreamMonitor,
-    suspendedClientIds: new Set(),
+    suspensions: new Set(),
   };
   const session = new SessionController(dependencies);
   const livePeers = createLivePeers(session, dependencies);

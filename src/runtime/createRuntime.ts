@@ -4,8 +4,8 @@ import type {PlatformServices} from 'src/services/platformServices';
 import {DeviceMonitor} from './DeviceMonitor';
 import {Launcher} from './Launcher';
 import {type Domain, createDomain} from './createDomain';
-import {followTile} from './followTile';
 import {mirrorDomain} from './mirrorDomain';
+import {subscribeToTileRequests} from './subscribeToTileRequests';
 
 /** Screens read from `store` and send commands to the other members. */
 export type Runtime = Pick<
@@ -33,7 +33,7 @@ export function createRuntime(services: PlatformServices): Runtime {
   const launcher = new Launcher(services, domain, store, deviceMonitor);
   const {session, clients, exporter, settings} = domain;
   const launched = launcher.launchApp();
-  followTile(services, session, launched);
+  subscribeToTileRequests(services, session, launched);
 
   return {
     store,

@@ -3,15 +3,12 @@ import {EventEmitter} from 'eventemitter3';
 import {AppError} from 'src/services/appError';
 import type {
   BackendStateChange,
-  NotificationContent,
   SharingStats,
 } from 'src/services/sharingBackend';
 
 import {SessionRun} from './SessionRun';
 import {runCleanup} from './cleanup';
 import {recordHandshakes} from './handshakeHistory';
-import {isShallowEqual} from './isShallowEqual';
-import {createActiveNotification, postNotification} from './notification';
 import {
   IDLE_SESSION,
   type Session,
@@ -20,11 +17,6 @@ import {
 } from './session';
 import type {SessionDependencies} from './sessionDependencies';
 import {runStartSequence} from './startSequence';
-
-const INTERRUPTION: SessionFailure = {
-  code: 'INTERRUPTED',
-  detail: 'The process ended during a session',
-};
 
 /**
  * Runs one session at a time. Its commands never reject: every outcome is a
@@ -35,15 +27,17 @@ export class SessionController {
 
   private run: SessionRun | null = null;
   private cleanup = Promise.resolve();
-  private isRecovered = false;
-  private postedNotification: NotificationContent | null = null;
 
   constructor(private readonly dependencies: SessionDependencies) {
-    const {sharing, upstreamMonitor} = dependencies;
-    sharing.events.on('stateChanged', change => this.handleChange(change));
+    const {sharing, upstreamMonitor, lifecycle} = dependencies;
+    sharing.events.on('stateChanged', change =>
+      this.handleBackendStateChange(change),
+    );
     sharing.events.on('statsTick', stats => this.handleTick(stats));
-    sharing.events.on('stopRequested', () => void this.stopSharing());
+    sharing.events.on('stopRequested', () => this.handleStopRequest());
     upstreamMonitor.events.on('networkReplaced', () => this.handleNewNetwork());
+    // Android can end the process without notice once the app is hidden.
+    lifecycle.addForegroundListener(() => this.storeHandshakes());
   }
 
   getSession(): Session {
@@ -57,23 +51,22 @@ export class SessionController {
 
   /** Releases what the previous process left. Call once per JavaScript runtime. */
   async recoverSession(): Promise<void> {
-    const recordedState = await this.dependencies.journal.restoreRecord();
-    if (recordedState !== 'idle') {
-      const wasSharing = ['starting', 'active'].includes(recordedState);
-      await this.startCleanup(wasSharing ? INTERRUPTION : null);
+    const recovery = await this.dependencies.journal.restoreRecord();
+    if (recovery) {
+      await this.startCleanup(recovery.failure);
     }
-    this.isRecovered = true;
   }
 
+  /** The profile is closed before recovery has run, and if it is unreadable. */
   async startSharing(): Promise<void> {
-    if (!this.isRecovered || this.getSession().state !== 'idle') {
+    const {profiles} = this.dependencies;
+    if (!profiles.isOpen() || this.getSession().state !== 'idle') {
       return;
     }
     const run = new SessionRun(this.dependencies);
     this.run = run;
     await this.endOnFailure(run, async () => {
       await runStartSequence(this.dependencies, run);
-      this.postedNotification = null;
       this.publishStatus();
     });
   }
@@ -111,7 +104,23 @@ export class SessionController {
     }
   }
 
-  private handleChange(change: BackendStateChange): void {
+  /** The notification is still there if the cleanup could not remove it. */
+  private handleStopRequest(): void {
+    void (this.run ? this.stopSharing() : this.retryCleanup());
+  }
+
+  private storeHandshakes(): void {
+    const traffic = this.run?.getTraffic();
+    if (traffic) {
+      this.dependencies.profiles
+        .update(profile => recordHandshakes(profile, traffic))
+        .catch(() => {
+          // Only the displayed handshake times are lost.
+        });
+    }
+  }
+
+  private handleBackendStateChange(change: BackendStateChange): void {
     const {run} = this;
     if (run && change.kind === 'failed') {
       void this.endRun(run, toSessionFailure(change.error));
@@ -146,24 +155,9 @@ export class SessionController {
 
   /** Sends the figures of an active session to the UI and the notification. */
   private publishStatus(): void {
-    if (!this.run || this.getSession().state !== 'active') {
-      return;
-    }
-    const {sharing, profiles, upstreamMonitor} = this.dependencies;
-    const traffic = this.run.getTraffic();
-    this.events.emit('trafficChanged');
-
-    const content = createActiveNotification(
-      profiles.getProfile().clients,
-      traffic,
-      upstreamMonitor.getUpstream() !== null,
-    );
-    if (
-      !this.postedNotification ||
-      !isShallowEqual(this.postedNotification, content)
-    ) {
-      this.postedNotification = content;
-      postNotification(sharing, content);
+    if (this.run && this.getSession().state === 'active') {
+      this.events.emit('trafficChanged');
+      this.run.updateNotification();
     }
   }
 
@@ -186,13 +180,9 @@ export class SessionController {
     if (this.run !== run) {
       return this.cleanup;
     }
+    this.storeHandshakes();
     this.run = null;
     run.lifetime.cancel(new AppError('UNEXPECTED', 'The session has ended'));
-    this.dependencies.profiles
-      .update(profile => recordHandshakes(profile, run.getTraffic()))
-      .catch(() => {
-        // Only the displayed handshake times are lost; the stop must go on.
-      });
     return this.startCleanup(failure);
   }
 

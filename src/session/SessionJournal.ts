@@ -10,7 +10,12 @@ import {
   createStoredSessionRecord,
 } from 'src/storage/sessionRecord';
 
-import {IDLE_SESSION, type Session, getSessionFailure} from './session';
+import {
+  IDLE_SESSION,
+  type Session,
+  type SessionFailure,
+  getSessionFailure,
+} from './session';
 
 type SessionDetails = Partial<Omit<SessionRecord, 'state' | 'ownedResources'>>;
 
@@ -19,6 +24,17 @@ const UNREADABLE_RECORD: SessionRecord = {
   state: 'stopping',
   ownedResources: [...RESOURCES],
 };
+
+function getRecordedFailure({
+  state,
+  errorCode,
+  errorDetail,
+}: SessionRecord): SessionFailure | null {
+  if (state === 'starting' || state === 'active') {
+    return {code: 'INTERRUPTED', detail: 'The process ended during a session'};
+  }
+  return errorCode && {code: errorCode, detail: errorDetail ?? ''};
+}
 
 /** Holds the current session and mirrors it to storage for crash recovery. */
 export class SessionJournal {
@@ -34,15 +50,18 @@ export class SessionJournal {
   }
 
   /**
-   * Adopts the record of the previous process and resolves its state. An
-   * unreadable record counts as owning every resource.
+   * Adopts the record of the previous process. Resolves why its session ended,
+   * or null if there is nothing to clean up. An unreadable record counts as
+   * owning every resource.
    */
-  async restoreRecord(): Promise<SessionRecord['state']> {
+  async restoreRecord(): Promise<{failure: SessionFailure | null} | null> {
     const record = await this.storedRecord
       .read()
       .catch(() => UNREADABLE_RECORD);
     this.record = record ?? IDLE_SESSION_RECORD;
-    return this.record.state;
+    return this.record.state === 'idle'
+      ? null
+      : {failure: getRecordedFailure(this.record)};
   }
 
   getSession(): Session {
@@ -79,7 +98,7 @@ export class SessionJournal {
   }
 
   /** The list is stored with the next change of state. */
-  keepResources(ownedResources: Resource[]): void {
+  setOwnedResources(ownedResources: Resource[]): void {
     this.record = {...this.record, ownedResources};
   }
 

@@ -5,9 +5,12 @@ import type {
   SharingStats,
   TunnelEndpoint,
 } from 'src/services/sharingBackend';
+import type {Client} from 'src/storage/profile';
 
+import {NotificationPoster} from './NotificationPoster';
 import {PeerTable} from './PeerTable';
 import {PresharedKeyCache} from './PresharedKeyCache';
+import {createActiveNotification} from './notification';
 import {isClientServed} from './peerStats';
 import {createPeer} from './peers';
 import type {SessionDependencies} from './sessionDependencies';
@@ -27,11 +30,13 @@ export class SessionRun {
   /** The latest report, which can arrive before the session is active. */
   group: Group | null = null;
 
+  private readonly notificationPoster: NotificationPoster;
   private traffic = EMPTY_TRAFFIC;
   private peerTable: PeerTable | null = null;
 
   constructor(private readonly dependencies: SessionDependencies) {
-    const {timer, profiles, secrets} = dependencies;
+    const {sharing, timer, profiles, secrets} = dependencies;
+    this.notificationPoster = new NotificationPoster(sharing);
     this.lifetime = new Operation(timer);
     this.presharedKeys = new PresharedKeyCache(profiles, secrets);
   }
@@ -55,25 +60,43 @@ export class SessionRun {
   }
 
   applyStats(stats: SharingStats): void {
-    const {profiles, timer} = this.dependencies;
-    const {clients} = profiles.getProfile();
-    this.traffic = applyStats(this.traffic, stats, clients, timer.getTime());
+    const time = this.dependencies.timer.getTime();
+    this.traffic = applyStats(this.traffic, stats, this.listClients(), time);
   }
 
   restartDataLimit(clientId: string): void {
-    this.traffic = restartDataLimit(this.traffic, clientId);
+    const client = this.listClients().find(({id}) => id === clientId);
+    if (client) {
+      this.traffic = restartDataLimit(this.traffic, client);
+    }
+  }
+
+  updateNotification(): void {
+    const hasUpstream =
+      this.dependencies.upstreamMonitor.getUpstream() !== null;
+    this.notificationPoster.postContent(
+      createActiveNotification(this.listClients(), this.traffic, hasUpstream),
+    );
+  }
+
+  /** A suspended client counts as disabled. */
+  private listClients(): Client[] {
+    const {profiles, suspensions} = this.dependencies;
+    const suspendedIds = [...suspensions].map(({clientId}) => clientId);
+    return profiles
+      .getProfile()
+      .clients.map(client =>
+        suspendedIds.includes(client.id) ? {...client, enabled: false} : client,
+      );
   }
 
   private listPeers(): Peer[] {
-    const {profiles, suspendedClientIds} = this.dependencies;
-    return profiles.getProfile().clients.flatMap(client => {
+    return this.listClients().flatMap(client => {
       const stats = getPeerStats(this.traffic, client.id);
       const presharedKey = this.presharedKeys.getKey(client.presharedKeyRef);
-      const isPeer =
-        presharedKey !== undefined &&
-        isClientServed(client, stats) &&
-        !suspendedClientIds.has(client.id);
-      return isPeer ? [createPeer(client, presharedKey, stats)] : [];
+      return presharedKey !== undefined && isClientServed(client, stats)
+        ? [createPeer(client, presharedKey, stats)]
+        : [];
     });
   }
 }

@@ -125,3 +125,36 @@ describe('an incomplete cleanup', () => {
     expect(relaunched.listHeldResources()).toEqual([]);
   });
 });
+
+test("the notification's Stop retries a cleanup that left it behind", async () => {
+  const {sharing} = phone.services;
+  sharing.script.setNextResults('stopForeground', {kind: 'fail'});
+  await phone.runtime.session.stopSharing();
+
+  sharing.tapNotificationStop();
+  await phone.timer.advanceTime(0);
+
+  expect(sharing.notification).toBeNull();
+});
+
+describe('the cause of a session that did not fully stop', () => {
+  const EXPECTED_SESSION = {state: 'idle', failure: {code: 'ENGINE_EXITED'}};
+
+  beforeEach(async () => {
+    phone.services.sharing.script.setNextResults('removeGroup', {kind: 'fail'});
+    phone.services.sharing.reportFailure('ENGINE_EXITED');
+    await phone.timer.advanceTime(0);
+  });
+
+  test('survives a retry', async () => {
+    await phone.runtime.session.retryCleanup();
+
+    expect(phone.getState().session).toMatchObject(EXPECTED_SESSION);
+  });
+
+  test('survives a relaunch', async () => {
+    const relaunched = await phone.relaunch();
+
+    expect(relaunched.getState().session).toMatchObject(EXPECTED_SESSION);
+  });
+});

@@ -3,7 +3,7 @@ import {withTimeout} from 'src/services/timer';
 import {RESOURCES, type Resource} from 'src/storage/sessionRecord';
 
 import type {SessionJournal} from './SessionJournal';
-import {STOPPING_NOTIFICATION, postNotification} from './notification';
+import {STOPPING_NOTIFICATION} from './notification';
 import {
   type CleanupResult,
   type SessionFailure,
@@ -50,7 +50,9 @@ export async function runCleanup(
     );
 
   showStep('sockets');
-  postNotification(services.sharing, STOPPING_NOTIFICATION);
+  services.sharing.updateNotification(STOPPING_NOTIFICATION).catch(() => {
+    // The notification is about to be removed anyway.
+  });
 
   const stepFailures = new Map<Resource, SessionFailure | null>();
   for (const resource of RESOURCES) {
@@ -69,7 +71,7 @@ export async function runCleanup(
     failure: stepFailures.get(resource) ?? null,
   }));
   const heldResources = RESOURCES.filter(item => stepFailures.get(item));
-  journal.keepResources(heldResources);
+  journal.setOwnedResources(heldResources);
   journal.setSession(
     heldResources.length === 0
       ? {state: 'idle', failure}

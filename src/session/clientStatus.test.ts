@@ -42,6 +42,18 @@ test('the last handshake is kept after the session', async () => {
   );
 });
 
+test('the last handshake is kept when the process ends in the background', async () => {
+  await shareForOneSecond();
+  phone.services.lifecycle.setInForeground(false);
+  await phone.timer.advanceTime(0);
+
+  const relaunched = await phone.relaunch();
+
+  expect(relaunched.getClient('Laptop').lastHandshakeAt).toBe(
+    phone.timer.getTime(),
+  );
+});
+
 describe('an exported client', () => {
   beforeEach(() => phone.runtime.exporter.readConfiguration(laptopId));
 

@@ -17,7 +17,7 @@ export type ClientStatus =
   | 'offline'
   | 'ready';
 
-export function needsNewConfiguration(
+function needsNewConfiguration(
   client: Client,
   stats: PeerStats,
   endpoint: string,

@@ -6,7 +6,7 @@ import type {SessionDependencies} from './sessionDependencies';
 /** Connects client edits to whichever session is running. */
 export function createLivePeers(
   controller: SessionController,
-  {journal, suspendedClientIds}: SessionDependencies,
+  {journal, suspensions}: SessionDependencies,
 ): LivePeers {
   const reservedAddresses = new Set<string>();
   journal.events.on('sessionChanged', session => {
@@ -30,11 +30,12 @@ export function createLivePeers(
     },
     synchronizePeers: () => controller.synchronizePeers(),
     async suspendPeerDuring(clientId, write) {
-      suspendedClientIds.add(clientId);
+      const suspension = {clientId};
+      suspensions.add(suspension);
       try {
         await Promise.all([controller.synchronizePeers(), write()]);
       } finally {
-        suspendedClientIds.delete(clientId);
+        suspensions.delete(suspension);
         await controller.synchronizePeers();
       }
     },

@@ -66,6 +66,18 @@ describe('during an active session', () => {
     expect(phone.listPeerAddresses()).toContain(LAPTOP_ADDRESS);
   });
 
+  test('a failed edit does not restore a peer whose deletion is pending', async () => {
+    const {clients} = phone.runtime;
+    phone.services.secrets.script.setNextResults('writeSecret', {kind: 'fail'});
+    phone.services.records.script.setNextResults('setItem', {kind: 'hang'});
+
+    clients.regenerateKeys(laptopId).catch(() => {});
+    void clients.deleteClient(laptopId);
+    await phone.timer.advanceTime(0);
+
+    expect(phone.listPeerAddresses()).toEqual([TABLET_ADDRESS]);
+  });
+
   test('the session stops if a peer cannot be removed', async () => {
     phone.services.sharing.script.setNextResults('setPeerEnabled', {
       kind: 'fail',

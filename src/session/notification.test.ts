@@ -54,3 +54,25 @@ test('is not posted again while its text is unchanged', async () => {
     sharing.script.calls.filter(name => name === 'updateNotification'),
   ).toHaveLength(1);
 });
+
+test('is posted again after a failed update', async () => {
+  const phone = await TestPhone.launchWithClients('Laptop');
+  const {sharing} = phone.services;
+  sharing.getLoad = () => null;
+  sharing.script.setNextResults('updateNotification', {kind: 'fail'});
+  await phone.runtime.session.startSharing();
+
+  await phone.timer.advanceTime(1000);
+
+  expect(sharing.notification?.title).toBe('Sharing internet');
+});
+
+test('shows the second session as active', async () => {
+  const phone = await TestPhone.launchSharing('Laptop');
+  await phone.runtime.session.stopSharing();
+
+  await phone.runtime.session.startSharing();
+  await phone.timer.advanceTime(0);
+
+  expect(phone.services.sharing.notification?.title).toBe('Sharing internet');
+});

@@ -1,7 +1,4 @@
-import type {
-  NotificationContent,
-  SharingBackend,
-} from 'src/services/sharingBackend';
+import type {NotificationContent} from 'src/services/sharingBackend';
 import type {Client} from 'src/storage/profile';
 import {notificationText} from 'src/text/notification';
 import {formatRate} from 'src/text/units';
@@ -55,12 +52,4 @@ export function createActiveNotification(
     text: parts.join(' · '),
     hasProgressBar: false,
   };
-}
-
-/** A failed update leaves the previous text, and must not affect the session. */
-export function postNotification(
-  sharing: SharingBackend,
-  content: NotificationContent,
-): void {
-  sharing.updateNotification(content).catch(() => {});
 }

@@ -21,8 +21,8 @@ export type PeerStats = {
   isConnected: boolean;
   /** The engine's uptime when bytes last arrived from the client. */
   lastReceivedUptimeMs: number | null;
-  /** Bytes used before the last Resume, which the data limit ignores. */
-  resumedAtBytes: number;
+  /** The last Resume. It lapses when the owner sets another limit. */
+  resumption: {usedBytes: number; dataLimitBytes: number | undefined} | null;
 };
 
 export const EMPTY_PEER_STATS: PeerStats = {
@@ -35,13 +35,16 @@ export const EMPTY_PEER_STATS: PeerStats = {
   openFlows: 0,
   isConnected: false,
   lastReceivedUptimeMs: null,
-  resumedAtBytes: 0,
+  resumption: null,
 };
 
 /** Returns the bytes left under the client's data limit; Infinity without one. */
 export function getRemainingBytes(client: Client, stats: PeerStats): number {
-  const usedBytes = stats.rxBytes + stats.txBytes - stats.resumedAtBytes;
-  return Math.max(0, (client.dataLimitBytes ?? Infinity) - usedBytes);
+  const {dataLimitBytes = Infinity} = client;
+  const {rxBytes, txBytes, resumption} = stats;
+  const excludedBytes =
+    resumption?.dataLimitBytes === dataLimitBytes ? resumption.usedBytes : 0;
+  return Math.max(0, dataLimitBytes + excludedBytes - rxBytes - txBytes);
 }
 
 export function isClientPaused(client: Client, stats: PeerStats): boolean {
@@ -97,7 +100,7 @@ export function updatePeerStats(
     ...sumBytes(counters),
     peerId,
     lastHandshakeAt: peer?.lastHandshakeAt ?? null,
-    resumedAtBytes: previous.resumedAtBytes,
+    resumption: previous.resumption,
   };
 
   if (peer?.lastHandshakeAt != null && isClientServed(client, next)) {

@@ -4,20 +4,21 @@ import type {Client} from 'src/storage/profile';
 import {getPeerId} from './peerIds';
 import {type PeerStats, getRemainingBytes} from './peerStats';
 
-const MIN_APPROACH_BITS_PER_SECOND = 1e6;
-/** Faster than any Wi-Fi Direct link, so a higher limit would do nothing. */
-const MAX_APPROACH_BITS_PER_SECOND = 2e9;
+const MIN_CAP_BITS_PER_SECOND = 1e6;
+/** A Wi-Fi Direct link is slower, so a higher cap would do nothing. */
+const MAX_CAP_BITS_PER_SECOND = 1e9;
 
 /**
  * Usage is checked once a second, and a fast link moves tens of megabytes in
- * that time. Limiting the rate to the remaining bytes per second keeps a client
- * from running far past its data limit, and slows only its last second.
+ * that time. Allowing each direction half of the remaining bytes per second
+ * keeps a client from running past its data limit, and slows only its last
+ * few seconds.
  */
-function getApproachRate(remainingBytes: number): number {
-  const bitsPerSecond = remainingBytes * 8;
-  return bitsPerSecond > MAX_APPROACH_BITS_PER_SECOND
+function getDataLimitRateCap(remainingBytes: number): number {
+  const bitsPerSecond = (remainingBytes * 8) / 2;
+  return bitsPerSecond > MAX_CAP_BITS_PER_SECOND
     ? Infinity
-    : Math.max(bitsPerSecond, MIN_APPROACH_BITS_PER_SECOND);
+    : Math.max(bitsPerSecond, MIN_CAP_BITS_PER_SECOND);
 }
 
 export function createPeer(
@@ -33,7 +34,7 @@ export function createPeer(
   };
   const rateLimitBitsPerSecond = Math.min(
     client.speedLimitBitsPerSecond ?? Infinity,
-    getApproachRate(getRemainingBytes(client, stats)),
+    getDataLimitRateCap(getRemainingBytes(client, stats)),
   );
   return rateLimitBitsPerSecond === Infinity
     ? peer

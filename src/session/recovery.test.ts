@@ -94,3 +94,15 @@ describe('an unreadable session record', () => {
     expect(JSON.parse(String(record))).toMatchObject({state: 'idle'});
   });
 });
+
+test('ignores Start until the record has been read', async () => {
+  const phone = await TestPhone.launchSharing('Laptop');
+  const relaunched = await phone.relaunch(({records}) =>
+    records.script.setNextResults('getItem', {kind: 'delay', delayMs: 500}),
+  );
+
+  await relaunched.runtime.session.startSharing();
+  await relaunched.timer.advanceTime(500);
+
+  expect(relaunched.services.sharing.group).toBeNull();
+});

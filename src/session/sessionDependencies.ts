@@ -8,12 +8,12 @@ import type {UpstreamMonitor} from './UpstreamMonitor';
 /** The objects that outlive a session. */
 export type SessionDependencies = Pick<
   PlatformServices,
-  'sharing' | 'permissions' | 'timer' | 'getRandomBytes'
+  'sharing' | 'permissions' | 'lifecycle' | 'timer' | 'getRandomBytes'
 > & {
   profiles: ProfileRepository;
   secrets: SecretRepository;
   journal: SessionJournal;
   upstreamMonitor: UpstreamMonitor;
-  /** Clients that get no peer while a write that concerns them is under way. */
-  suspendedClientIds: Set<string>;
+  /** One entry for each write under way that keeps its client from being served. */
+  suspensions: Set<{clientId: string}>;
 };

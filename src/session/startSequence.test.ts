@@ -108,7 +108,7 @@ describe('with a slow key store', () => {
     });
 
     void phone.runtime.session.startSharing();
-    await phone.timer.advanceTime(2000);
+    await phone.timer.advanceTime(6000);
 
     expect(phone.getState().session).toEqual({
       state: 'starting',
@@ -219,6 +219,17 @@ describe('a failed start', () => {
     });
   });
 
+  test('names no client when the whole key store refuses', async () => {
+    phone.services.secrets.script.setDefaultResult('readSecret', {
+      kind: 'fail',
+    });
+
+    await phone.runtime.session.startSharing();
+
+    expectFailedStart('KEYSTORE_UNAVAILABLE');
+    expect(phone.getState().session).not.toHaveProperty('failure.clientId');
+  });
+
   test('keeps its cause until it is dismissed', async () => {
     phone.services.sharing.setUpstream(null);
     await phone.runtime.session.startSharing();
@@ -253,4 +264,16 @@ test('the late failure of a cancelled start leaves the next session running', as
   await phone.timer.advanceTime(CALL_TIMEOUT_MS);
 
   expect(phone.getState().session.state).toBe('active');
+});
+
+test('keeps a group change that arrives before the session is active', async () => {
+  const {sharing} = phone.services;
+  sharing.script.setNextResults('startTunnel', {kind: 'delay', delayMs: 500});
+  void phone.runtime.session.startSharing();
+  await phone.timer.advanceTime(0);
+
+  sharing.changeGroup({stationCount: 1});
+  await phone.timer.advanceTime(500);
+
+  expect(phone.getState().session).toMatchObject({group: {stationCount: 1}});
 });

@@ -1,3 +1,4 @@
+import type {Timer} from 'src/services/timer';
 import {getGroupName} from 'src/settings/groupCredentials';
 import {generateIdentifier} from 'src/storage/identifiers';
 import type {Resource} from 'src/storage/sessionRecord';
@@ -8,8 +9,23 @@ import {checkPreconditions} from './preconditions';
 import type {StartProgress} from './session';
 import type {SessionDependencies} from './sessionDependencies';
 
-/** A render for each of 253 keys takes longer than reading them. */
 const KEY_PROGRESS_INTERVAL_MS = 200;
+
+type ProgressListener = (loadedCount: number, totalCount: number) => void;
+
+/** A render for each of 253 keys takes longer than reading them. */
+function throttleProgress(
+  timer: Timer,
+  listener: ProgressListener,
+): ProgressListener {
+  let calledAt = -Infinity;
+  return (loadedCount, totalCount) => {
+    if (timer.getTime() - calledAt >= KEY_PROGRESS_INTERVAL_MS) {
+      calledAt = timer.getTime();
+      listener(loadedCount, totalCount);
+    }
+  };
+}
 
 /**
  * Takes a session from `starting` to `active`. Rejects at the first failed
@@ -53,16 +69,18 @@ export async function runStartSequence(
     sharing.startForeground(STARTING_NOTIFICATION),
   );
 
-  let shownAt = -Infinity;
+  const showKeyProgress = throttleProgress(timer, (loadedCount, totalCount) =>
+    showProgress({step: 'keys', loadedCount, totalCount}),
+  );
+  showKeyProgress(0, profile.clients.filter(client => client.enabled).length);
+  // These come first, so that a failure of the whole key store is not
+  // attributed to a client.
+  const privateKey = await secrets.readSecret(identity.privateKeyRef);
+  const passphrase = await secrets.readSecret(settings.passphraseRef);
   await run.presharedKeys.loadEnabledKeys((loadedCount, totalCount) => {
     lifetime.throwIfCancelled();
-    if (timer.getTime() - shownAt >= KEY_PROGRESS_INTERVAL_MS) {
-      shownAt = timer.getTime();
-      showProgress({step: 'keys', loadedCount, totalCount});
-    }
+    showKeyProgress(loadedCount, totalCount);
   });
-  const passphrase = await secrets.readSecret(settings.passphraseRef);
-  const privateKey = await secrets.readSecret(identity.privateKeyRef);
 
   await beginAcquiring('group', ['group']);
   run.group = await lifetime.runCall('startGroup', () =>

@@ -76,6 +76,29 @@ test('a silent client counts as connected for 60 s', async () => {
   expect(listConnectedNames()).toHaveLength(0);
 });
 
+test('bytes sent to a silent client do not keep it connected', async () => {
+  phone.services.sharing.getLoad = () => ({...LOAD, rxBytes: 0});
+
+  await phone.timer.advanceTime(CONNECTION_TIMEOUT_MS);
+
+  expect(listConnectedNames()).toEqual([]);
+});
+
+test('a client leaves the connected count while its record waits to be written', async () => {
+  phone.services.records.script.setNextResults('setItem', {
+    kind: 'delay',
+    delayMs: 5000,
+  });
+
+  void phone.runtime.clients.setClientEnabled(
+    phone.getClient('Laptop').id,
+    false,
+  );
+  await phone.timer.advanceTime(1000);
+
+  expect(listConnectedNames()).toEqual(['Tablet']);
+});
+
 test('a re-keyed client is not connected until its new keys are used', async () => {
   phone.services.sharing.getLoad = () => null;
 
@@ -132,6 +155,7 @@ describe('a tick', () => {
 
   test('leaves the store alone in the background', async () => {
     phone.services.lifecycle.setInForeground(false);
+    await phone.timer.advanceTime(0);
     const stateBefore = phone.getState();
 
     await phone.timer.advanceTime(10_000);

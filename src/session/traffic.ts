@@ -18,8 +18,13 @@ import {
 
 export const MAX_SAMPLE_COUNT = 60;
 
-/** The bytes moved in the second that ended at `at`. */
-export type TrafficSample = {at: number; rxBytes: number; txBytes: number};
+/** The bytes moved in the second that ended at `at`, and the DNS totals then. */
+export type TrafficSample = {
+  at: number;
+  rxBytes: number;
+  txBytes: number;
+  dns: DnsCounters;
+};
 
 /** The figures of a session, in memory only. `tx` is the clients' download. */
 export type Traffic = {
@@ -114,7 +119,7 @@ export function applyStats(
     txRate += peerStats.txRate;
   }
 
-  const sample = {at: time, rxBytes: rxRate, txBytes: txRate};
+  const sample = {at: time, rxBytes: rxRate, txBytes: txRate, dns};
   return {
     ...sumBytes(stats.peers),
     uptimeMs,
@@ -128,13 +133,26 @@ export function applyStats(
 }
 
 /** Gives the client its whole data limit again. */
-export function restartDataLimit(traffic: Traffic, clientId: string): Traffic {
-  const stats = getPeerStats(traffic, clientId);
+export function restartDataLimit(
+  traffic: Traffic,
+  {id, dataLimitBytes}: Client,
+): Traffic {
+  const stats = getPeerStats(traffic, id);
+  const resumption = {usedBytes: stats.rxBytes + stats.txBytes, dataLimitBytes};
   return {
     ...traffic,
-    statsByClientId: {
-      ...traffic.statsByClientId,
-      [clientId]: {...stats, resumedAtBytes: stats.rxBytes + stats.txBytes},
-    },
+    statsByClientId: {...traffic.statsByClientId, [id]: {...stats, resumption}},
   };
+}
+
+/** Returns the DNS counts of about the last minute. */
+export function getRecentDnsCounters({samples, dns}: Traffic): DnsCounters {
+  const baseline = samples.at(-MAX_SAMPLE_COUNT)?.dns ?? EMPTY_TRAFFIC.dns;
+  const failureCount = dns.failureCount - baseline.failureCount;
+  // A query fails up to 5 s after it was counted.
+  const queryCount = Math.max(
+    dns.queryCount - baseline.queryCount,
+    failureCount,
+  );
+  return {queryCount, failureCount};
 }

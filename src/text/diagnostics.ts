@@ -58,6 +58,10 @@ export const checkText = {
     message:
       'Android stops sharing when you leave the app. Choose Unrestricted.',
   },
+  describeLastFailure: (cause: string): Explanation => ({
+    title: 'The last attempt to share ended with an error',
+    message: `${cause}.`,
+  }),
   groupOff: {
     title: 'Sharing is off',
     message: 'Devices can join once you press Start.',
@@ -66,11 +70,11 @@ export const checkText = {
     title: 'Sharing is starting or stopping',
     message: 'This takes a few seconds.',
   },
-  groupLeftBehind: {
+  cleanupIncomplete: {
     title: 'Sharing didn’t fully stop',
     message: 'Retry the cleanup on Home before you start again.',
   },
-  groupOn: (
+  describeGroup: (
     band: Band,
     frequencyMhz: number,
     stationCount: number,
@@ -83,7 +87,7 @@ export const checkText = {
     message:
       'If a device can’t see the network, stop sharing and choose 2.4 GHz.',
   },
-  tunnelsMissing: (count: number): Explanation => ({
+  describeMissingTunnels: (count: number): Explanation => ({
     title:
       count === 1
         ? '1 device is on the Wi-Fi without a tunnel'
@@ -119,16 +123,22 @@ export const checkText = {
       'It can block your clients. Exclude Tetherline in the VPN app, or turn the VPN off.',
   },
   dnsUnused: {
-    title: 'No name lookups yet',
-    message: 'They are counted once a client opens a site.',
+    title: 'No recent name lookups',
+    message: 'They are counted when a client opens a site.',
   },
-  dnsWorking: (failureCount: number, queryCount: number): Explanation => ({
+  describeWorkingDns: (
+    failureCount: number,
+    queryCount: number,
+  ): Explanation => ({
     title: 'Name lookups work',
-    message: `${failureCount} of ${queryCount} failed.`,
+    message: `${failureCount} of ${queryCount} failed in the last minute.`,
   }),
-  dnsFailing: (failureCount: number, queryCount: number): Explanation => ({
+  describeFailingDns: (
+    failureCount: number,
+    queryCount: number,
+  ): Explanation => ({
     title: 'Name lookups are failing',
-    message: `${failureCount} of ${queryCount} failed. Check this phone’s connection and its Private DNS setting.`,
+    message: `${failureCount} of ${queryCount} failed in the last minute. Check this phone’s connection and its Private DNS setting.`,
   }),
 };
 

@@ -5,7 +5,7 @@ import type {SessionController} from 'src/session/SessionController';
  * Starts sharing after a tap on the Quick Settings tile. The tap opens the app,
  * and Android allows the foreground service only once the app is visible.
  */
-export function followTile(
+export function subscribeToTileRequests(
   {sharing, lifecycle}: PlatformServices,
   session: SessionController,
   launched: Promise<void>,

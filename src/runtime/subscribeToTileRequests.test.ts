@@ -1,4 +1,5 @@
 import {TestPhone} from 'dev/standIns/TestPhone';
+import {PROFILE_KEY} from 'src/storage/ProfileRepository';
 
 let phone: TestPhone;
 
@@ -54,4 +55,13 @@ test('an event without a tap starts nothing', async () => {
   phone.services.sharing.events.emit('startRequested');
 
   expect(await getSettledState()).toBe('idle');
+});
+
+test('a tap after a failed launch leaves no failure behind', async () => {
+  const relaunched = await phone.relaunch(({records, sharing}) => {
+    records.entries.set(PROFILE_KEY, '{');
+    sharing.tapTile();
+  });
+
+  expect(relaunched.getState().session).toEqual({state: 'idle', failure: null});
 });
