@@ -130,7 +130,7 @@ func (r *relay) isClientReset() bool {
 func (r *relay) copyStream(ctx context.Context, destination, source stream, limiter *ratelimit.Limiter, clientBuffer *flowBuffer) error {
 	for {
 		// A stalled flow holds one chunk, so chunks scale with its buffer.
-		chunk, err := source.ReadChunk(min(maxChunkSize, clientBuffer.getSize()/2, limiter.ChunkSize()))
+		chunk, err := source.ReadChunk(min(maxChunkSize, clientBuffer.getSize()/4, limiter.ChunkSize()))
 		if errors.Is(err, io.EOF) {
 			return destination.CloseWrite()
 		}

@@ -51,7 +51,6 @@ func newClientStack(t testing.TB, address netip.Addr) *clientStack {
 		AddressWithPrefix: tcpip.AddrFrom4(address.As4()).WithPrefix(),
 	}, stack.AddressProperties{}))
 	s.SetRouteTable([]tcpip.Route{{Destination: header.IPv4EmptySubnet, NIC: clientNICID}})
-	require.Nil(t, s.SetTransportProtocolOption(tcp.ProtocolNumber, new(tcpip.TCPTimeWaitTimeoutOption(0))))
 	// This is a 128 KiB window, which keeps 300 stalled downloads affordable.
 	require.Nil(t, s.SetTransportProtocolOption(tcp.ProtocolNumber,
 		&tcpip.TCPReceiveBufferSizeRangeOption{Min: 4096, Default: 256 << 10, Max: 256 << 10}))

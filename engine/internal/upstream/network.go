@@ -41,11 +41,13 @@ var dialer = net.Dialer{KeepAliveConfig: net.KeepAliveConfig{
 
 // DialTCP implements Network.
 func (SystemNetwork) DialTCP(ctx context.Context, destination netip.AddrPort) (*Stream, error) {
-	conn, err := dialer.DialTCP(ctx, "tcp4", netip.AddrPort{}, destination)
+	// Dialer.DialTCP would bind first, and so take a port that no other flow can
+	// share until its TIME-WAIT ends.
+	conn, err := dialer.DialContext(ctx, "tcp4", destination.String())
 	if err != nil {
 		return nil, err
 	}
-	return newStream(conn)
+	return newStream(conn.(*net.TCPConn))
 }
 
 // ListenUDP implements Network.
