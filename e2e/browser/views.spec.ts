@@ -28,6 +28,10 @@ for (const view of VIEWS) {
     for (const viewport of [LANDSCAPE_VIEWPORT, NARROW_VIEWPORT]) {
       await test.step(`${viewport.width} dp wide`, async () => {
         await page.setViewportSize(viewport);
+        await page.waitForFunction(
+          width => innerWidth === width,
+          viewport.width,
+        );
         await app.waitForRender();
         await expect.poll(() => findHorizontalOverflows(page)).toEqual([]);
       });

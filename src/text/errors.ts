@@ -74,7 +74,7 @@ export const errorText: Record<ErrorCode, {title: string; message: string}> = {
   KEYSTORE_UNAVAILABLE: {
     title: 'The phone’s key store isn’t available',
     message:
-      'Try again, or restart the phone. If a key is lost for good, regenerate it or erase all credentials.',
+      'Try again, or restart the phone. If it still fails, the keys are lost: regenerate a client’s keys, or use Erase all credentials in Settings.',
   },
   STORAGE_FAILED: {
     title: 'The phone’s storage didn’t respond',

@@ -86,7 +86,8 @@ export const homeText = {
   },
   lostClientKey: {
     title: 'A client’s key can’t be read',
-    message: 'Regenerate its keys or turn it off, then start again.',
+    message:
+      'Try again. If it keeps failing, regenerate its keys or turn it off.',
   },
   paused: {
     describeOne: (name: string): string => `${shortenName(name)} is paused`,

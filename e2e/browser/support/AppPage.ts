@@ -35,9 +35,10 @@ export class AppPage {
 
   /** Resolves once a change of theme or window size has been rendered. */
   async waitForRender(): Promise<void> {
+    // The first frame dispatches the event, and the second shows its result.
     await this.page.evaluate(async () => {
       await new Promise(requestAnimationFrame);
-      await new Promise(resolve => requestIdleCallback(resolve));
+      await new Promise(requestAnimationFrame);
     });
   }
 

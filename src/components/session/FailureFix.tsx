@@ -10,13 +10,13 @@ import {selectClient, selectClients} from 'src/redux/clientSelectors';
 import type {SessionFailure} from 'src/session/session';
 import {fixText} from 'src/text/errors';
 
-type FixPillProps = {
+type InAppFixProps = {
   label: string;
   applyFix: () => Promise<void> | void;
 };
 
 /** A fix inside the app, after which the failure no longer applies. */
-function FixPill({label, applyFix}: FixPillProps): ReactElement {
+function InAppFix({label, applyFix}: InAppFixProps): ReactElement {
   const {session} = useRuntime();
   const fix = useSnackbarAction(async () => {
     await applyFix();
@@ -46,14 +46,14 @@ export function FailureFix({failure}: FailureFixProps): ReactElement {
     label: string,
     routeName: 'AddClient' | 'Clients' | 'Settings',
   ): ReactElement => (
-    <FixPill label={label} applyFix={() => navigation.navigate(routeName)} />
+    <InAppFix label={label} applyFix={() => navigation.navigate(routeName)} />
   );
 
   switch (failure.code) {
     case 'PERMISSION_DENIED':
       // Without a failure to show, the navigator returns to Permissions.
       return (
-        <FixPill
+        <InAppFix
           label={fixText.reviewPermissions}
           applyFix={() => deviceMonitor.refreshDevice()}
         />
@@ -64,7 +64,7 @@ export function FailureFix({failure}: FailureFixProps): ReactElement {
         : renderLink(fixText.addClient, 'AddClient');
     case 'BAND_UNSUPPORTED':
       return (
-        <FixPill
+        <InAppFix
           label={fixText.useLowBand}
           applyFix={async () => {
             await settings.setBand('2.4');
@@ -76,7 +76,7 @@ export function FailureFix({failure}: FailureFixProps): ReactElement {
       return renderLink(fixText.changePort, 'Settings');
     case 'KEYSTORE_UNAVAILABLE':
       return client ? (
-        <FixPill
+        <InAppFix
           label={fixText.openClient}
           applyFix={() =>
             navigation.navigate('ClientDetail', {clientId: client.id})
