@@ -11,7 +11,7 @@ import {removeOwnGroup} from './removeOwnGroup';
 import {watchLateGroup} from './watchLateGroup';
 
 /** Precedes the caller's timeout, which could not name the cause. */
-export const GROUP_TIMEOUT_MS = CALL_TIMEOUT_MS - 2000;
+const GROUP_TIMEOUT_MS = CALL_TIMEOUT_MS - 2000;
 
 /** Owns the Wi-Fi Direct group: runs one start or removal at a time. */
 export class GroupController {
