@@ -1,8 +1,8 @@
 package integration_test
 
 import (
-	"errors"
 	"io"
+	"net"
 	"net/netip"
 	"os"
 	"runtime"
@@ -41,22 +41,27 @@ func countDescriptors(t *testing.T) int {
 	return len(entries)
 }
 
-func runShortFlow(client *testbed.Client, echoServer netip.AddrPort) error {
-	conn, err := client.TryDialTCP(0, echoServer)
+// respondAndClose closes first, so that TIME-WAIT stays on the server's port
+// instead of filling the host's ephemeral range.
+func respondAndClose(conn *net.TCPConn) {
+	defer conn.Close()
+	_, _ = conn.Write([]byte("response"))
+}
+
+func runShortFlow(client *testbed.Client, server netip.AddrPort) error {
+	conn, err := client.TryDialTCP(0, server)
 	if err != nil {
 		return err
 	}
 	defer conn.Close()
-	_, writeErr := conn.Write([]byte("request"))
-	closeErr := conn.CloseWrite()
-	_, readErr := io.CopyN(io.Discard, conn, int64(len("request")))
-	return errors.Join(writeErr, closeErr, readErr)
+	_, err = io.ReadAll(conn)
+	return err
 }
 
 // It counts for the whole process, so it does not run in parallel.
 func TestTenThousandShortFlowsLeaveNoDescriptorOrGoroutine(t *testing.T) {
 	engine := testbed.StartEngine(t)
-	client, echoServer := engine.AddClient(), testbed.StartTCPEchoServer(t)
+	client, server := engine.AddClient(), testbed.StartTCPServer(t, respondAndClose)
 	requireUDPEcho(t, client.ListenUDP(), testbed.StartUDPEchoServer(t), 1)
 	engine.CloseFlows()
 	descriptorCount, goroutineCount := countDescriptors(t), runtime.NumGoroutine()
@@ -67,7 +72,7 @@ func TestTenThousandShortFlowsLeaveNoDescriptorOrGoroutine(t *testing.T) {
 		go func() {
 			var err error
 			for index := 0; index < flowsPerWorker && err == nil; index++ {
-				err = runShortFlow(client, echoServer)
+				err = runShortFlow(client, server)
 			}
 			workerErrs <- err
 		}()

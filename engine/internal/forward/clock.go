@@ -21,9 +21,17 @@ type netstackTimer struct {
 }
 
 func (c netstackClock) AfterFunc(delay time.Duration, callback func()) tcpip.Timer {
-	return netstackTimer{c.Clock.AfterFunc(max(delay, minTimerDelay), callback)}
+	return netstackTimer{c.Clock.AfterFunc(extendDelay(delay), callback)}
 }
 
 func (t netstackTimer) Reset(delay time.Duration) {
-	t.Timer.Reset(max(delay, minTimerDelay))
+	t.Timer.Reset(extendDelay(delay))
+}
+
+// extendDelay keeps a delay of 0, which is how TIME-WAIT is disabled.
+func extendDelay(delay time.Duration) time.Duration {
+	if delay == 0 {
+		return 0
+	}
+	return max(delay, minTimerDelay)
 }

@@ -39,8 +39,7 @@ func StartTCPEchoServer(t testing.TB) netip.AddrPort {
 	t.Helper()
 	return StartTCPServer(t, func(conn *net.TCPConn) {
 		defer conn.Close()
-		// The wrapper prevents splice, whose pooled pipes look like leaked descriptors.
-		_, _ = io.Copy(struct{ io.Writer }{conn}, struct{ io.Reader }{conn})
+		_, _ = io.Copy(conn, conn)
 	})
 }
 
