@@ -1,6 +1,5 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
-import {isSessionRunning} from 'src/session/session';
 import {EMPTY_TRAFFIC, type Traffic} from 'src/session/traffic';
 
 import {setSession} from './sessionSlice';
@@ -13,7 +12,7 @@ export const trafficSlice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(setSession, (state, action) =>
-      isSessionRunning(action.payload) ? state : EMPTY_TRAFFIC,
+      action.payload.state === 'active' ? state : EMPTY_TRAFFIC,
     );
   },
 });

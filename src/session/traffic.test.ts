@@ -124,6 +124,14 @@ test("the totals keep a deleted client's bytes", async () => {
   expect(phone.getState().traffic.txBytes).toBe(2_500_000);
 });
 
+test('no client counts as connected while the session stops', () => {
+  phone.services.sharing.script.setNextResults('removeGroup', {kind: 'hang'});
+
+  void phone.runtime.session.stopSharing();
+
+  expect(listConnectedNames()).toEqual([]);
+});
+
 test('the next session starts from zero', async () => {
   await phone.runtime.session.stopSharing();
 
