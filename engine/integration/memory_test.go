@@ -32,6 +32,30 @@ func TestStalledDownloadsStayUnder128MB(t *testing.T) {
 	require.Less(t, engine.GetPeakRSS(), maxRSS)
 }
 
+func TestSmallWritesToDepartedClientAreNotQueuedOneByOne(t *testing.T) {
+	t.Parallel()
+	engine := testbed.StartEngineProcess(t)
+	client := engine.AddClient()
+	serverConns := make([]io.Writer, 100)
+	for index := range serverConns {
+		_, serverConns[index] = openFlow(t, client)
+	}
+	client.LeaveGroup()
+
+	// Queued one by one, these writes would take 160 MB.
+	for range 2000 {
+		for _, conn := range serverConns {
+			_, err := conn.Write([]byte{0})
+			require.NoError(t, err)
+		}
+		// The round trip lets the engine read each write separately.
+		engine.GetStats()
+	}
+
+	t.Logf("peak RSS: %d MB", engine.GetPeakRSS()/1e6)
+	require.Less(t, engine.GetPeakRSS(), maxRSS/2)
+}
+
 func Test4096UDPMappingsStayUnder128MB(t *testing.T) {
 	t.Parallel()
 	engine := testbed.StartEngineProcess(t)

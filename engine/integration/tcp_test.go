@@ -27,6 +27,14 @@ func TestDownloadArrivesIntact(t *testing.T) {
 	requireTransfer(t, serverConn, clientConn, 8<<20)
 }
 
+func TestManySmallResponsesArriveOneByOne(t *testing.T) {
+	_, client := startWithClient(t)
+	clientConn, serverConn := openFlow(t, client)
+	for range 300 {
+		requireTransfer(t, serverConn, clientConn, 10)
+	}
+}
+
 func TestUploadArrivesIntact(t *testing.T) {
 	_, client := startWithClient(t)
 	clientConn, serverConn := openFlow(t, client)

@@ -25,7 +25,8 @@ type inputLine struct {
 
 // A lineStream is a jsonrpc2.ObjectStream with one message per line. It answers
 // a bad line with an error and continues. Its own goroutines do the I/O, so the
-// end of the input is noticed during a slow request or a blocked output.
+// end of the input is noticed during a slow request or a blocked output, unless
+// so many requests are unanswered that both queues are full.
 type lineStream struct {
 	input chan inputLine
 	// inputEnded is closed at the end of the input, before input is drained.

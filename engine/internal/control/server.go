@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"io"
+	"log"
 	"sync/atomic"
 	"time"
 
@@ -43,7 +44,9 @@ func Serve(input io.Reader, output io.Writer, network upstream.Network, limits f
 	s := &server{network: network, limits: limits, stream: newLineStream(input, output), startedAt: time.Now()}
 	ctx, cancel := context.WithCancel(context.Background())
 	defer cancel()
-	jsonrpc2.NewConn(ctx, s.stream, jsonrpc2.HandlerWithError(s.handleRequest).SuppressErrClosed())
+	// The library would log every late DNS response, and parts of bad messages.
+	silentLogger := jsonrpc2.SetLogger(log.New(io.Discard, "", 0))
+	jsonrpc2.NewConn(ctx, s.stream, jsonrpc2.HandlerWithError(s.handleRequest), silentLogger)
 	go s.sendStatsTicks(ctx)
 
 	<-s.stream.inputEnded

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"errors"
 	"io"
+	"sync/atomic"
 	"time"
 
 	"gvisor.dev/gvisor/pkg/buffer"
@@ -12,16 +13,28 @@ import (
 	"gvisor.dev/gvisor/pkg/waiter"
 )
 
-const keepaliveProbeCount = 4
+const (
+	keepaliveProbeCount = 4
+
+	// The netstack limits a send buffer's payload, but each write also costs it
+	// about 800 bytes. So the writes in a run of small ones are counted as well.
+	maxSmallWriteSize   = 512
+	smallWriteRunLength = 64
+)
 
 var errClientReset = errors.New("client connection was reset or timed out")
 
 // A clientStream is the netstack's end of a client's TCP connection. One
 // goroutine may read while another writes; aborting the endpoint unblocks both.
 type clientStream struct {
-	endpoint     tcpip.Endpoint
+	endpoint     *tcp.Endpoint
 	events       *waiter.Queue
 	handshakeRTT time.Duration
+
+	sendBufferSize atomic.Int64
+	// Only the writing goroutine uses these.
+	smallWriteCount int
+	smallWriteBytes int
 
 	readable <-chan struct{}
 	writable <-chan struct{}
@@ -35,15 +48,19 @@ func newClientStream(endpoint tcpip.Endpoint, events *waiter.Queue, handshakeRTT
 	_ = endpoint.SetSockOpt(new(tcpip.KeepaliveIntervalOption(limits.KeepaliveInterval)))
 	_ = endpoint.SetSockOptInt(tcpip.KeepaliveCountOption, keepaliveProbeCount)
 	endpoint.SocketOptions().SetKeepAlive(true)
+	// An explicit size disables the netstack's own growth, which has no total bound.
+	endpoint.SocketOptions().SetSendBufferSize(minSendBufferSize, true)
 
-	return &clientStream{
-		endpoint:     endpoint,
+	s := &clientStream{
+		endpoint:     endpoint.(*tcp.Endpoint),
 		events:       events,
 		handshakeRTT: handshakeRTT,
 		readable:     subscribeToEvents(events, waiter.ReadableEvents|waiter.EventHUp),
 		writable:     subscribeToEvents(events, waiter.WritableEvents|waiter.EventHUp),
 		hungUp:       subscribeToEvents(events, waiter.EventHUp),
 	}
+	s.sendBufferSize.Store(minSendBufferSize)
+	return s
 }
 
 func subscribeToEvents(events *waiter.Queue, mask waiter.EventMask) <-chan struct{} {
@@ -79,6 +96,7 @@ func (s *clientStream) ReadChunk(maxSize int) (*buffer.View, error) {
 
 // Write implements stream.
 func (s *clientStream) Write(data []byte) (int, error) {
+	s.limitSmallWrites(len(data))
 	reader := bytes.NewReader(data)
 	for reader.Len() > 0 {
 		// Atomic keeps the bytes read from reader equal to the bytes accepted.
@@ -94,6 +112,21 @@ func (s *clientStream) Write(data []byte) (int, error) {
 	return len(data), nil
 }
 
+// limitSmallWrites blocks after each run of small writes until the client has
+// acknowledged the run before it. The upstream socket joins the data meanwhile.
+func (s *clientStream) limitSmallWrites(size int) {
+	if s.smallWriteCount == smallWriteRunLength {
+		s.waitUntilBufferedAtMost(s.smallWriteBytes)
+		s.smallWriteCount, s.smallWriteBytes = 0, 0
+	}
+	if size <= maxSmallWriteSize {
+		s.smallWriteCount++
+		s.smallWriteBytes += size
+	} else {
+		s.smallWriteCount, s.smallWriteBytes = 0, 0
+	}
+}
+
 // CloseWrite implements stream.
 func (s *clientStream) CloseWrite() error {
 	if s.endpoint.Shutdown(tcpip.ShutdownWrite) != nil {
@@ -102,14 +135,29 @@ func (s *clientStream) CloseWrite() error {
 	return nil
 }
 
-// waitUntilAcknowledged blocks until the client has all the data written, or
-// the connection has ended. Only the writing goroutine may call it, last.
-func (s *clientStream) waitUntilAcknowledged() {
-	// The endpoint signals when its buffer is less than half full.
-	s.endpoint.SocketOptions().SetSendBufferSize(2, true)
+// waitUntilBufferedAtMost blocks until at most byteCount bytes, which is 1 or
+// more, are unacknowledged or the connection has ended. Only the writing
+// goroutine may call it.
+func (s *clientStream) waitUntilBufferedAtMost(byteCount int) {
+	// The endpoint shows how full its buffer is only by being writable.
+	s.applySendBufferSize(int64(byteCount) + 1)
 	for !s.isWritable() {
 		<-s.writable
 	}
+	s.applySendBufferSize(s.sendBufferSize.Load())
+}
+
+func (s *clientStream) setSendBufferSize(size int) {
+	s.sendBufferSize.Store(int64(size))
+	s.applySendBufferSize(int64(size))
+}
+
+func (s *clientStream) applySendBufferSize(size int64) {
+	// Without the lock, an ACK being processed could restore the previous size.
+	s.endpoint.LockUser()
+	s.endpoint.SocketOptions().SetSendBufferSize(size, false)
+	s.endpoint.UnlockUser()
+	s.endpoint.WakeupWriters()
 }
 
 func (s *clientStream) isWritable() bool {

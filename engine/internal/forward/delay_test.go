@@ -25,6 +25,7 @@ func TestOnlyARecentCallOrLossLowersDelayTolerance(t *testing.T) {
 		"ended call":        {recordDatagram(3478, 160), time.Second, false},
 		"large datagram":    {recordDatagram(3478, 1350), 0, false},
 		"QUIC ACK":          {recordDatagram(quicPort, 40), 0, false},
+		"DNS response":      {recordDatagram(dnsPort, 100), 0, false},
 		"loss":              {recordSACK(10), 20 * time.Millisecond, true},
 		"earlier loss":      {recordSACK(10), time.Second, false},
 		"duplicate segment": {recordSACK(60), 0, false},

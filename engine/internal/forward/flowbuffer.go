@@ -16,9 +16,12 @@ const (
 
 	// A send buffer bounds the data in flight, and so the queue that a download
 	// builds in front of the radio, where calls wait behind it.
-	sendBufferDuration         = 40 * time.Millisecond
-	realtimeSendBufferDuration = time.Millisecond
-	receiveBufferDuration      = 200 * time.Millisecond
+	sendBufferDuration    = 40 * time.Millisecond
+	receiveBufferDuration = 200 * time.Millisecond
+
+	// During a call the buffer covers only the link's jitter, which on a radio
+	// is several times its least round-trip time.
+	realtimeRoundTripCount = 8
 
 	// quotaShareDivisor makes buffers grow less as the quota runs out, so that
 	// the first flows cannot take all of it.
@@ -56,12 +59,13 @@ func newSendBuffer(client *clientStream, peer *Peer) *flowBuffer {
 		maxSize: maxSendBufferSize,
 		getTargetDuration: func() time.Duration {
 			// The netstack refills a buffer when half is empty, hence two round trips.
+			duration := 2*baseRTT + sendBufferDuration
 			if peer.forwarder.realtime.isActive(time.Now()) {
-				return 2*baseRTT + realtimeSendBufferDuration
+				return min(duration, realtimeRoundTripCount*baseRTT)
 			}
-			return 2*baseRTT + sendBufferDuration
+			return duration
 		},
-		applySize:    func(size int) { client.endpoint.SocketOptions().SetSendBufferSize(int64(size), true) },
+		applySize:    client.setSendBufferSize,
 		isWithinSize: client.isWritable,
 	})
 }
@@ -80,6 +84,7 @@ func newReceiveBuffer(client *clientStream, peer *Peer) *flowBuffer {
 func initFlowBuffer(b *flowBuffer) *flowBuffer {
 	b.size = b.minSize
 	b.chargedSize = b.minSize
+	b.targetDuration = b.getTargetDuration()
 	b.periodStartedAt = time.Now()
 	return b
 }
@@ -92,7 +97,7 @@ func (b *flowBuffer) getSize() int {
 
 // recordTransfer accounts for byteCount bytes that passed through the buffer.
 // The buffer grows quickly and shrinks slowly, so that a pause of the radio
-// costs little throughput. Only a shorter target duration applies at once.
+// costs little throughput. A new target duration applies at once.
 func (b *flowBuffer) recordTransfer(byteCount int) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
@@ -101,7 +106,7 @@ func (b *flowBuffer) recordTransfer(byteCount int) {
 	b.targetDuration = b.getTargetDuration()
 
 	switch {
-	case b.targetDuration < previousDuration:
+	case b.targetDuration != previousDuration:
 		b.startPeriod(scaleSize(b.size, b.targetDuration, previousDuration))
 	case b.periodByteCount >= b.size:
 		targetSize := scaleSize(b.periodByteCount, b.targetDuration, time.Since(b.periodStartedAt))

@@ -41,7 +41,7 @@ func TestBufferFollowsTheRateUpAndDown(t *testing.T) {
 	})
 }
 
-func TestShorterTargetDurationShrinksBufferAtOnce(t *testing.T) {
+func TestNewTargetDurationResizesBufferAtOnce(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		b := newTestBuffer(quota.New(testQuotaSize), true)
 		transferForOneSecond(b, 20e6)
@@ -51,6 +51,11 @@ func TestShorterTargetDurationShrinksBufferAtOnce(t *testing.T) {
 		b.recordTransfer(1)
 
 		require.Equal(t, previousSize/4, b.getSize())
+
+		b.getTargetDuration = func() time.Duration { return 10 * time.Millisecond }
+		b.recordTransfer(1)
+
+		require.Equal(t, previousSize/4*2, b.getSize())
 	})
 }
 

@@ -37,7 +37,7 @@ const reservedDescriptorCount = 64
 func GetDefaultLimits() Limits {
 	return Limits{
 		FlowsPerPeer: 4096,
-		TotalFlows:   limitToDescriptors(16384),
+		TotalFlows:   limitToDescriptors(8192),
 
 		BufferBytesPerPeer: 16 << 20,
 		TotalBufferBytes:   32 << 20,

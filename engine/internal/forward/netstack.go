@@ -58,8 +58,6 @@ func (f *Forwarder) startNetstack() error {
 // several times slower.
 func listTCPOptions(limits Limits) []tcpip.SettableTransportProtocolOption {
 	return []tcpip.SettableTransportProtocolOption{
-		// Max disables the netstack's own growth, which has no total bound.
-		&tcpip.TCPSendBufferSizeRangeOption{Min: 1, Default: minSendBufferSize, Max: minSendBufferSize},
 		// Max sets the window scale.
 		&tcpip.TCPReceiveBufferSizeRangeOption{Min: 1, Default: minReceiveBufferSize, Max: maxReceiveBufferSize},
 		new(tcpip.TCPMaxRTOOption(maxRetransmitTimeout)),

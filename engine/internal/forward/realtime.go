@@ -6,10 +6,13 @@ import (
 )
 
 const (
-	// Voice and game packets are small, and arrive at least ten times a second.
+	// Voice and game packets are small and frequent. The first one already counts,
+	// so that a call does not start behind a full queue.
 	maxRealtimePayloadSize = 600
 	maxRealtimePacketGap   = 100 * time.Millisecond
-	// QUIC's small datagrams are mostly the ACKs of an ordinary transfer.
+
+	// The small datagrams from these ports are lookups or a transfer's ACKs.
+	ntpPort  = 123
 	quicPort = 443
 )
 
@@ -21,7 +24,7 @@ type realtimeDetector struct {
 }
 
 func (d *realtimeDetector) recordDatagram(serverPort uint16, payloadSize int, now time.Time) {
-	if payloadSize <= maxRealtimePayloadSize && serverPort != quicPort {
+	if payloadSize <= maxRealtimePayloadSize && serverPort != dnsPort && serverPort != ntpPort && serverPort != quicPort {
 		d.mutex.Lock()
 		defer d.mutex.Unlock()
 		d.lastPacketAt = now

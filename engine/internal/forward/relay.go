@@ -19,7 +19,7 @@ const (
 	maxChunkSize = 64 << 10
 	// The data that preceded a server's reset is still delivered, because it is
 	// often the end of a response. resetFlushTimeout is how long that may stall.
-	resetFlushTimeout = time.Second
+	resetFlushTimeout = maxRetransmitTimeout + time.Second
 )
 
 // A stream is one of the two TCP connections of a flow.
@@ -67,7 +67,7 @@ func (r *relay) run(ctx context.Context) {
 		downloadEnded <- err
 		if err != nil {
 			sendBuffer.release()
-			r.client.waitUntilAcknowledged()
+			r.client.waitUntilBufferedAtMost(1)
 			r.abort()
 		}
 	})

@@ -22,6 +22,8 @@ const (
 	// maxDatagramDebt is how far datagrams may run ahead of the rate. Streams
 	// keep the bucket empty, so without it a download would starve a call.
 	maxDatagramDebt = 100 * time.Millisecond
+	// minDatagramCost limits datagrams that are little more than headers.
+	minDatagramCost = 64
 )
 
 // A Limiter shares one rate between streams, which wait, and datagrams, which
@@ -94,7 +96,7 @@ func (l *Limiter) AllowDatagram(byteCount int) bool {
 	if l.bucket.TokensAt(now) < -float64(maxDebt) {
 		return false
 	}
-	l.takeTokens(now, byteCount)
+	l.takeTokens(now, max(byteCount, minDatagramCost))
 	return true
 }
 

@@ -93,6 +93,14 @@ func TestDatagramsOfAnySizeKeepToTheRate(t *testing.T) {
 	}
 }
 
+func TestEmptyDatagramsAreLimitedToo(t *testing.T) {
+	runWithLoad(t, 8000, func(t *testing.T, l *load) {
+		l.startDatagrams(0, time.Millisecond)
+		time.Sleep(time.Second)
+		require.Greater(t, l.droppedCount.Load(), int64(900))
+	})
+}
+
 func TestCallLosesNothingBesideSaturatingStreams(t *testing.T) {
 	runWithLoad(t, 1e6, func(t *testing.T, l *load) {
 		l.startStreams(100)

@@ -8,7 +8,6 @@ import (
 	"sync"
 	"sync/atomic"
 
-	"golang.org/x/net/ipv4"
 	"golang.zx2c4.com/wireguard/conn"
 )
 
@@ -20,33 +19,25 @@ const batchSize = 64
 // segmentation offload, which stalls on some Android drivers. It can be opened
 // once.
 type bind struct {
-	socket *ipv4.PacketConn
+	socket *net.UDPConn
 	isOpen atomic.Bool
 
 	// Only the device's one receiving goroutine uses these.
-	receiveMessages []ipv4.Message
+	receiver        *batchIO
 	lastSource      *conn.StdNetEndpoint
 	countSinceYield int
 
-	sendMutex    sync.Mutex
-	sendMessages []ipv4.Message
+	sendMutex sync.Mutex
+	sender    *batchIO
 }
 
 func newBind(socket *net.UDPConn) *bind {
 	return &bind{
-		socket:          ipv4.NewPacketConn(socket),
-		receiveMessages: makeMessages(),
-		lastSource:      newEndpoint(netip.AddrPort{}),
-		sendMessages:    makeMessages(),
+		socket:     socket,
+		receiver:   newBatchIO(socket),
+		lastSource: newEndpoint(netip.AddrPort{}),
+		sender:     newBatchIO(socket),
 	}
-}
-
-func makeMessages() []ipv4.Message {
-	messages := make([]ipv4.Message, batchSize)
-	for index := range messages {
-		messages[index].Buffers = make([][]byte, 1)
-	}
-	return messages
 }
 
 func newEndpoint(address netip.AddrPort) *conn.StdNetEndpoint {
@@ -78,19 +69,15 @@ func (b *bind) receivePackets(buffers [][]byte, sizes []int, endpoints []conn.En
 		b.countSinceYield = 0
 	}
 
-	for index, buffer := range buffers {
-		b.receiveMessages[index].Buffers[0] = buffer
-	}
-	count, err := b.socket.ReadBatch(b.receiveMessages[:len(buffers)], 0)
+	count, err := b.receiver.receive(buffers, func(index, size int, source netip.AddrPort) {
+		if source != b.lastSource.AddrPort {
+			b.lastSource = newEndpoint(source)
+		}
+		sizes[index], endpoints[index] = size, b.lastSource
+	})
 	if err != nil {
 		// The device retries a wrapped error, but stops receiving at a net.Error.
 		return 0, fmt.Errorf("receive: %w", err)
-	}
-	for index, message := range b.receiveMessages[:count] {
-		if source := message.Addr.(*net.UDPAddr).AddrPort(); source != b.lastSource.AddrPort {
-			b.lastSource = newEndpoint(source)
-		}
-		sizes[index], endpoints[index] = message.N, b.lastSource
 	}
 	b.countSinceYield += count
 	return count, nil
@@ -102,20 +89,14 @@ func (b *bind) Send(buffers [][]byte, endpoint conn.Endpoint) error {
 	if !ok {
 		return conn.ErrWrongEndpointType
 	}
-	address := net.UDPAddrFromAddrPort(destination.AddrPort)
-
 	b.sendMutex.Lock()
 	defer b.sendMutex.Unlock()
-	messages := b.sendMessages[:len(buffers)]
-	for index, buffer := range buffers {
-		messages[index].Buffers[0], messages[index].Addr = buffer, address
-	}
-	for len(messages) > 0 {
-		count, err := b.socket.WriteBatch(messages, 0)
+	for len(buffers) > 0 {
+		count, err := b.sender.send(buffers, destination.AddrPort)
 		if err != nil {
 			return err
 		}
-		messages = messages[count:]
+		buffers = buffers[count:]
 	}
 	return nil
 }

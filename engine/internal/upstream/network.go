@@ -8,6 +8,8 @@ import (
 	"net/netip"
 	"syscall"
 	"time"
+
+	"golang.org/x/sys/unix"
 )
 
 // A Network opens the upstream side of flows. It applies no policy: the caller
@@ -32,12 +34,23 @@ const udpReadBufferSize = 512 << 10
 
 // Each keepalive probe wakes the cellular radio, so probes are far less
 // frequent than Go's default of 15 s.
-var dialer = net.Dialer{KeepAliveConfig: net.KeepAliveConfig{
+var dialer = net.Dialer{Control: limitUnsentData, KeepAliveConfig: net.KeepAliveConfig{
 	Enable:   true,
 	Idle:     2 * time.Minute,
 	Interval: 30 * time.Second,
 	Count:    4,
 }}
+
+// maxUnsentSize keeps an upload's progress, as the client sees it, close to
+// what has left the phone. The kernel would otherwise accept megabytes.
+const maxUnsentSize = 256 << 10
+
+func limitUnsentData(_, _ string, rawConn syscall.RawConn) error {
+	return rawConn.Control(func(descriptor uintptr) {
+		// A flow works without the option.
+		_ = unix.SetsockoptInt(int(descriptor), unix.IPPROTO_TCP, unix.TCP_NOTSENT_LOWAT, maxUnsentSize)
+	})
+}
 
 // DialTCP implements Network.
 func (SystemNetwork) DialTCP(ctx context.Context, destination netip.AddrPort) (*Stream, error) {
