@@ -1,11 +1,14 @@
 import {type ChildProcess, type SpawnOptions, spawn} from 'node:child_process';
-import {existsSync, writeFileSync} from 'node:fs';
+import {readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {HostSockets} from './HostSockets';
 import {DNS_SERVER} from './addresses';
 import {REPOSITORY_DIRECTORY} from './executables';
 import {collectOutput, killProcess, waitForOutput} from './processes';
+
+/** The Flags column of /proc/net/unix after listen(). */
+const LISTENING_FLAGS = '00010000';
 
 const NAMESPACE_SCRIPT = `
   set -e
@@ -87,8 +90,14 @@ export class Host {
     return `/run/${name}`;
   }
 
-  hasFile(name: string): boolean {
-    return existsSync(this.getOutsidePath(name));
+  hasUnixListener(fileName: string): boolean {
+    return readFileSync(`/proc/${this.pid}/net/unix`, 'utf8')
+      .split('\n')
+      .map(line => line.split(/ +/))
+      .some(
+        ([, , , flags, , , , socketPath = '']) =>
+          flags === LISTENING_FLAGS && path.basename(socketPath) === fileName,
+      );
   }
 
   /**

@@ -52,8 +52,9 @@ export async function startWireGuard(
   const child = host.spawn([executable, '--foreground', name], {
     stdio: 'ignore',
   });
+  // `wg` deletes a control socket that exists but does not listen yet.
   await waitUntil(`${executable} opens the control socket of ${name}`, () =>
-    host.hasFile(`wireguard/${name}.sock`),
+    host.hasUnixListener(`${name}.sock`),
   );
   const file = host.writeFile(`${name}.conf`, formatConfiguration(options));
   await host.runScript(`
