@@ -33,7 +33,7 @@ func TestDepartedClientsIdleFlowIsReset(t *testing.T) {
 
 func TestDepartedClientsDownloadIsReleased(t *testing.T) {
 	engine, client := startWithClient(t, shortenRetransmission)
-	_, err := io.CopyN(io.Discard, client.DialTCP(testbed.StartEndlessServer(t)), 100<<10)
+	_, err := io.CopyN(io.Discard, client.DialTCP(testbed.StartBulkDataServer(t)), 100<<10)
 	require.NoError(t, err)
 
 	client.LeaveGroup()

@@ -18,7 +18,7 @@ const maxRSS = 128_000_000
 func TestStalledDownloadsStayUnder128MB(t *testing.T) {
 	t.Parallel()
 	engine := testbed.StartEngineProcess(t)
-	client, server := engine.AddClient(), testbed.StartEndlessServer(t)
+	client, server := engine.AddClient(), testbed.StartBulkDataServer(t)
 
 	for range 300 {
 		// Reading first lets the flow's buffer grow before it stalls.

@@ -52,7 +52,7 @@ func TestRateLimitSlowsNoOtherPeer(t *testing.T) {
 	otherClient := engine.NewClient()
 	limitedClient.Peer.RateLimitBitsPerSecond = new(minimalBitsPerSecond)
 	engine.SetPeers(limitedClient, otherClient)
-	requireReceived(t, limitedClient.DialTCP(testbed.StartEndlessServer(t)), []byte{0})
+	requireReceived(t, limitedClient.DialTCP(testbed.StartBulkDataServer(t)), []byte{0})
 
 	conn := otherClient.DialTCP(testbed.StartTCPEchoServer(t))
 

@@ -182,6 +182,25 @@ func TestClientResetAfterHalfCloseReleasesFlow(t *testing.T) {
 	engine.WaitForFlowCount(client, 0)
 }
 
+func TestClosedClientsUploadIsDeliveredDespiteItsReset(t *testing.T) {
+	engine, client := startWithClient(t)
+	// The upload fits the engine's buffer, and takes 2 s to relay.
+	upload := generatePayload(10_000)
+	client.Peer.RateLimitBitsPerSecond = new(32e3)
+	engine.SetPeers(client)
+	clientConn, serverConn := openFlow(t, client)
+	_, err := clientConn.Write(upload)
+	require.NoError(t, err)
+	require.NoError(t, clientConn.Close())
+	requireReceived(t, serverConn, upload[:4000])
+
+	// The closed client answers this with a reset.
+	_, err = serverConn.Write([]byte{0})
+
+	require.NoError(t, err)
+	requireReceived(t, serverConn, upload[4000:])
+}
+
 func TestSourcePortIsReusableAfterServerCloses(t *testing.T) {
 	engine, client := startWithClient(t)
 	server := testbed.StartTCPServer(t, func(conn *net.TCPConn) { _ = conn.Close() })

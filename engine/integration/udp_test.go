@@ -72,7 +72,7 @@ func TestClientPortWorksAgainAfterItsMappingExpires(t *testing.T) {
 func TestCallLosesNoPacketBesideDownload(t *testing.T) {
 	t.Parallel()
 	client := testbed.StartEngineProcess(t).AddClient()
-	download := client.DialTCP(testbed.StartEndlessServer(t))
+	download := client.DialTCP(testbed.StartBulkDataServer(t))
 	defer download.Close()
 	_, err := io.CopyN(io.Discard, download, 1<<20)
 	require.NoError(t, err)

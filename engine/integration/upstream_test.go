@@ -43,7 +43,7 @@ func TestCloseFlowsResetsBothSides(t *testing.T) {
 
 func TestCloseFlowsEndsStalledDownload(t *testing.T) {
 	engine, client := startWithClient(t)
-	client.DialTCP(testbed.StartEndlessServer(t))
+	client.DialTCP(testbed.StartBulkDataServer(t))
 	testbed.WaitUntil(t, "the client's window is full", func() bool { return engine.GetPeerStats(client).TxBytes > 100<<10 })
 
 	engine.CloseFlows()

@@ -36,8 +36,8 @@ func (s *server) handleRequest(ctx context.Context, conn *jsonrpc2.Conn, request
 		}
 		return emptyResult, nil
 	case "closeFlows":
-		if running := s.tunnel.Load(); running != nil {
-			running.CloseFlows()
+		if activeTunnel := s.tunnel.Load(); activeTunnel != nil {
+			activeTunnel.CloseFlows()
 		}
 		return emptyResult, nil
 	case "getStats":
@@ -77,8 +77,8 @@ func newStartError(cause error) *jsonrpc2.Error {
 }
 
 func (s *server) setPeers(request *jsonrpc2.Request) error {
-	running := s.tunnel.Load()
-	if running == nil {
+	activeTunnel := s.tunnel.Load()
+	if activeTunnel == nil {
 		return errors.New("the tunnel is not started")
 	}
 	var params struct {
@@ -87,13 +87,13 @@ func (s *server) setPeers(request *jsonrpc2.Request) error {
 	if err := decodeParams(request, &params); err != nil {
 		return err
 	}
-	return running.SetPeers(params.Peers)
+	return activeTunnel.SetPeers(params.Peers)
 }
 
 func (s *server) getStats() Stats {
 	stats := tunnel.Stats{Peers: []tunnel.PeerStats{}}
-	if running := s.tunnel.Load(); running != nil {
-		stats = running.GetStats()
+	if activeTunnel := s.tunnel.Load(); activeTunnel != nil {
+		stats = activeTunnel.GetStats()
 	}
 	return Stats{UptimeMs: time.Since(s.startedAt).Milliseconds(), Stats: stats}
 }

@@ -54,8 +54,8 @@ func Serve(input io.Reader, output io.Writer, network upstream.Network, limits f
 	case <-s.stream.flushed:
 	case <-time.After(drainTimeout):
 	}
-	if running := s.tunnel.Load(); running != nil {
-		running.Close()
+	if activeTunnel := s.tunnel.Load(); activeTunnel != nil {
+		activeTunnel.Close()
 	}
 }
 

@@ -21,11 +21,11 @@ const maxUDPPayloadSize = 65507
 type ResolveFunc func(ctx context.Context, query []byte) ([]byte, error)
 
 // A Responder answers one peer's queries. A query that fails, takes longer
-// than Timeout or exceeds PendingQueries is answered with SERVFAIL.
+// than Timeout or exceeds QueryQuota is answered with SERVFAIL.
 type Responder struct {
-	Resolve        ResolveFunc
-	Timeout        time.Duration
-	PendingQueries *quota.Quota
+	Resolve    ResolveFunc
+	Timeout    time.Duration
+	QueryQuota *quota.Quota
 }
 
 // AnswerDatagram answers a query received over UDP, truncating the response to
@@ -37,14 +37,14 @@ func (r *Responder) AnswerDatagram(ctx context.Context, message []byte, send fun
 		return
 	}
 	maxSize := min(parsed.maxUDPSize, maxUDPPayloadSize)
-	if !r.PendingQueries.Acquire(1) {
+	if !r.QueryQuota.Acquire(1) {
 		sendIfPresent(send, parsed.buildEmptyResponse(dnsmessage.RCodeServerFailure, false))
 		return
 	}
 	message = append([]byte(nil), message...)
 	go func() {
 		response := r.buildResponse(ctx, parsed, message, maxSize)
-		r.PendingQueries.Release(1)
+		r.QueryQuota.Release(1)
 		if ctx.Err() == nil {
 			sendIfPresent(send, response)
 		}
@@ -58,10 +58,10 @@ func (r *Responder) answerStreamQuery(ctx context.Context, message []byte) []byt
 	if err != nil {
 		return nil
 	}
-	if !r.PendingQueries.Acquire(1) {
+	if !r.QueryQuota.Acquire(1) {
 		return parsed.buildEmptyResponse(dnsmessage.RCodeServerFailure, false)
 	}
-	defer r.PendingQueries.Release(1)
+	defer r.QueryQuota.Release(1)
 	return r.buildResponse(ctx, parsed, message, math.MaxUint16)
 }
 

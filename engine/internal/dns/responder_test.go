@@ -17,7 +17,7 @@ import (
 )
 
 func newResponder(resolve ResolveFunc) *Responder {
-	return &Responder{Resolve: resolve, Timeout: time.Minute, PendingQueries: quota.New(1)}
+	return &Responder{Resolve: resolve, Timeout: time.Minute, QueryQuota: quota.New(1)}
 }
 
 // answerDatagram returns nil if message gets no response.
@@ -27,7 +27,7 @@ func answerDatagram(t *testing.T, resolve ResolveFunc, message []byte) (response
 		responder := newResponder(resolve)
 		responder.AnswerDatagram(t.Context(), message, func(sent []byte) { response = sent })
 		synctest.Wait()
-		require.Zero(t, responder.PendingQueries.Used())
+		require.Zero(t, responder.QueryQuota.CountUsed())
 	})
 	return response
 }

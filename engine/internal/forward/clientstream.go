@@ -38,8 +38,8 @@ type clientStream struct {
 
 	readable <-chan struct{}
 	writable <-chan struct{}
-	// hungUp receives when the connection may have ended; see isClosed.
-	hungUp <-chan struct{}
+	// hangupEvents receives when the connection may have ended; see isClosed.
+	hangupEvents <-chan struct{}
 }
 
 func newClientStream(endpoint tcpip.Endpoint, events *waiter.Queue, handshakeRTT time.Duration, limits Limits) *clientStream {
@@ -57,7 +57,7 @@ func newClientStream(endpoint tcpip.Endpoint, events *waiter.Queue, handshakeRTT
 		handshakeRTT: handshakeRTT,
 		readable:     subscribeToEvents(events, waiter.ReadableEvents|waiter.EventHUp),
 		writable:     subscribeToEvents(events, waiter.WritableEvents|waiter.EventHUp),
-		hungUp:       subscribeToEvents(events, waiter.EventHUp),
+		hangupEvents: subscribeToEvents(events, waiter.EventHUp),
 	}
 	s.sendBufferSize.Store(minSendBufferSize)
 	return s

@@ -54,7 +54,7 @@ type flowBuffer struct {
 func newSendBuffer(client *clientStream, peer *Peer) *flowBuffer {
 	baseRTT := peer.updateBaseRTT(client.handshakeRTT)
 	return initFlowBuffer(&flowBuffer{
-		quota:   peer.bufferBytes,
+		quota:   peer.bufferQuota,
 		minSize: minSendBufferSize,
 		maxSize: maxSendBufferSize,
 		getTargetDuration: func() time.Duration {
@@ -72,7 +72,7 @@ func newSendBuffer(client *clientStream, peer *Peer) *flowBuffer {
 
 func newReceiveBuffer(client *clientStream, peer *Peer) *flowBuffer {
 	return initFlowBuffer(&flowBuffer{
-		quota:             peer.bufferBytes,
+		quota:             peer.bufferQuota,
 		minSize:           minReceiveBufferSize,
 		maxSize:           maxReceiveBufferSize,
 		getTargetDuration: func() time.Duration { return receiveBufferDuration },
@@ -133,7 +133,7 @@ func (b *flowBuffer) resize(size int) {
 	if b.isReleased {
 		return
 	}
-	growth := min(size-b.chargedSize, b.quota.Available()/quotaShareDivisor)
+	growth := min(size-b.chargedSize, b.quota.CountAvailable()/quotaShareDivisor)
 	if growth > 0 && b.quota.Acquire(growth) {
 		b.chargedSize += growth
 	}

@@ -12,9 +12,9 @@ import (
 
 const testQuotaSize = 8 << 20
 
-func newTestBuffer(bufferBytes *quota.Quota, isWithinSize bool) *flowBuffer {
+func newTestBuffer(bufferQuota *quota.Quota, isWithinSize bool) *flowBuffer {
 	return initFlowBuffer(&flowBuffer{
-		quota:             bufferBytes,
+		quota:             bufferQuota,
 		minSize:           minSendBufferSize,
 		maxSize:           maxSendBufferSize,
 		getTargetDuration: func() time.Duration { return 20 * time.Millisecond },
@@ -61,36 +61,36 @@ func TestNewTargetDurationResizesBufferAtOnce(t *testing.T) {
 
 func TestIdleBufferReturnsItsCharge(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		bufferBytes := quota.New(testQuotaSize)
-		transferForOneSecond(newTestBuffer(bufferBytes, true), 20e6)
-		require.Positive(t, bufferBytes.Used())
+		bufferQuota := quota.New(testQuotaSize)
+		transferForOneSecond(newTestBuffer(bufferQuota, true), 20e6)
+		require.Positive(t, bufferQuota.CountUsed())
 
 		time.Sleep(2 * bufferIdleTimeout)
 
-		require.Zero(t, bufferBytes.Used())
+		require.Zero(t, bufferQuota.CountUsed())
 	})
 }
 
 func TestStalledBufferStaysChargedUntilReleased(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		bufferBytes := quota.New(testQuotaSize)
-		b := newTestBuffer(bufferBytes, false)
+		bufferQuota := quota.New(testQuotaSize)
+		b := newTestBuffer(bufferQuota, false)
 		transferForOneSecond(b, 20e6)
 
 		time.Sleep(2 * bufferIdleTimeout)
 
-		require.Positive(t, bufferBytes.Used())
+		require.Positive(t, bufferQuota.CountUsed())
 		b.release()
-		require.Zero(t, bufferBytes.Used())
+		require.Zero(t, bufferQuota.CountUsed())
 	})
 }
 
 func TestBuffersTogetherStayWithinTheQuota(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		bufferBytes := quota.New(testQuotaSize)
+		bufferQuota := quota.New(testQuotaSize)
 		totalGrowth := 0
 		for range 20 {
-			b := newTestBuffer(bufferBytes, false)
+			b := newTestBuffer(bufferQuota, false)
 			defer b.release()
 			transferForOneSecond(b, 100e6)
 			totalGrowth += b.getSize() - minSendBufferSize

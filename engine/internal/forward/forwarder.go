@@ -42,9 +42,9 @@ type Forwarder struct {
 	realtime        realtimeDetector
 	loss            lossDetector
 
-	flows       *quota.Quota
-	bufferBytes *quota.Quota
-	dnsQueries  *quota.Quota
+	flowQuota     *quota.Quota
+	bufferQuota   *quota.Quota
+	dnsQueryQuota *quota.Quota
 
 	peersMutex sync.RWMutex
 	peers      map[netip.Addr]*Peer
@@ -56,9 +56,9 @@ func New(config Config) (*Forwarder, error) {
 		config:          config,
 		blockedPrefixes: listBlockedPrefixes(config),
 		outbound:        newOutboundQueue(),
-		flows:           quota.New(config.Limits.TotalFlows),
-		bufferBytes:     quota.New(config.Limits.TotalBufferBytes),
-		dnsQueries:      quota.New(config.Limits.TotalDNSQueries),
+		flowQuota:       quota.New(config.Limits.TotalFlows),
+		bufferQuota:     quota.New(config.Limits.TotalBufferBytes),
+		dnsQueryQuota:   quota.New(config.Limits.TotalDNSQueries),
 		peers:           make(map[netip.Addr]*Peer),
 	}
 	f.link = newLink(f.outbound, &f.loss)

@@ -37,13 +37,13 @@ const reservedDescriptorCount = 64
 func GetDefaultLimits() Limits {
 	return Limits{
 		FlowsPerPeer: 4096,
-		TotalFlows:   limitToDescriptors(8192),
+		TotalFlows:   clampToDescriptorLimit(8192),
 
 		BufferBytesPerPeer: 16 << 20,
 		TotalBufferBytes:   32 << 20,
 
 		// Android's resolver accepts 256 concurrent queries from one app.
-		DNSQueriesPerPeer: 128,
+		DNSQueriesPerPeer: 100,
 		TotalDNSQueries:   240,
 		DNSTimeout:        5 * time.Second,
 
@@ -56,7 +56,7 @@ func GetDefaultLimits() Limits {
 	}
 }
 
-func limitToDescriptors(flowCount int) int {
+func clampToDescriptorLimit(flowCount int) int {
 	var limit syscall.Rlimit
 	if err := syscall.Getrlimit(syscall.RLIMIT_NOFILE, &limit); err != nil {
 		return flowCount

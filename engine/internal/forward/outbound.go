@@ -18,19 +18,19 @@ const (
 type outboundQueue struct {
 	segments  chan *stack.PacketBuffer
 	datagrams chan *stack.PacketBuffer
-	// pushed holds a token if a packet arrived since the last wait.
-	pushed chan struct{}
-	closed chan struct{}
+	// pushSignal holds a token if a packet arrived since the last wait.
+	pushSignal chan struct{}
+	closed     chan struct{}
 
 	lastDatagramID atomic.Uint32
 }
 
 func newOutboundQueue() *outboundQueue {
 	return &outboundQueue{
-		segments:  make(chan *stack.PacketBuffer, segmentQueueLength),
-		datagrams: make(chan *stack.PacketBuffer, datagramQueueLength),
-		pushed:    make(chan struct{}, 1),
-		closed:    make(chan struct{}),
+		segments:   make(chan *stack.PacketBuffer, segmentQueueLength),
+		datagrams:  make(chan *stack.PacketBuffer, datagramQueueLength),
+		pushSignal: make(chan struct{}, 1),
+		closed:     make(chan struct{}),
 	}
 }
 
@@ -45,7 +45,7 @@ func (q *outboundQueue) pushPacket(queue chan<- *stack.PacketBuffer, packet *sta
 		packet.DecRef()
 	}
 	select {
-	case q.pushed <- struct{}{}:
+	case q.pushSignal <- struct{}{}:
 	default:
 	}
 }
@@ -63,7 +63,7 @@ func (q *outboundQueue) close() {
 func (f *Forwarder) WaitForPackets() bool {
 	for f.outbound.isEmpty() {
 		select {
-		case <-f.outbound.pushed:
+		case <-f.outbound.pushSignal:
 		case <-f.outbound.closed:
 			return false
 		}

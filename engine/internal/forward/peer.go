@@ -11,15 +11,19 @@ import (
 	"tetherline/engine/internal/ratelimit"
 )
 
-// baseRTTLifetime lets the base round-trip time rise when a client moves away.
-const baseRTTLifetime = time.Minute
+const (
+	// baseRTTLifetime lets the base round-trip time rise when a client moves away.
+	baseRTTLifetime = time.Minute
+	// A longer handshake shows a radio that was asleep, not the link's delay.
+	maxBaseRTT = 30 * time.Millisecond
+)
 
 // A Peer holds the flows and limits of one tunnel address.
 type Peer struct {
 	forwarder       *Forwarder
 	address         netip.Addr
-	flows           *quota.Quota
-	bufferBytes     *quota.Quota
+	flowQuota       *quota.Quota
+	bufferQuota     *quota.Quota
 	dns             *dns.Responder
 	uploadLimiter   *ratelimit.Limiter
 	downloadLimiter *ratelimit.Limiter
@@ -51,12 +55,12 @@ func newPeer(f *Forwarder, address netip.Addr) *Peer {
 	return &Peer{
 		forwarder:   f,
 		address:     address,
-		flows:       f.flows.NewChild(limits.FlowsPerPeer),
-		bufferBytes: f.bufferBytes.NewChild(limits.BufferBytesPerPeer),
+		flowQuota:   f.flowQuota.NewChild(limits.FlowsPerPeer),
+		bufferQuota: f.bufferQuota.NewChild(limits.BufferBytesPerPeer),
 		dns: &dns.Responder{
-			Resolve:        f.config.ResolveDNS,
-			Timeout:        limits.DNSTimeout,
-			PendingQueries: f.dnsQueries.NewChild(limits.DNSQueriesPerPeer),
+			Resolve:    f.config.ResolveDNS,
+			Timeout:    limits.DNSTimeout,
+			QueryQuota: f.dnsQueryQuota.NewChild(limits.DNSQueriesPerPeer),
 		},
 		uploadLimiter:   ratelimit.New(),
 		downloadLimiter: ratelimit.New(),
@@ -73,7 +77,7 @@ func (p *Peer) SetRateLimit(bitsPerSecond float64) {
 
 // CountFlows returns the number of open flows, including those still connecting.
 func (p *Peer) CountFlows() int {
-	return p.flows.Used()
+	return p.flowQuota.CountUsed()
 }
 
 // CloseFlows resets every TCP flow and closes every UDP mapping, and returns
@@ -99,7 +103,7 @@ func (p *Peer) updateBaseRTT(sample time.Duration) time.Duration {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	if sample < p.baseRTT || time.Since(p.baseRTTMeasuredAt) > baseRTTLifetime {
-		p.baseRTT, p.baseRTTMeasuredAt = sample, time.Now()
+		p.baseRTT, p.baseRTTMeasuredAt = min(sample, maxBaseRTT), time.Now()
 	}
 	return p.baseRTT
 }
@@ -119,7 +123,7 @@ func (p *Peer) beginFlow() *flowGroup {
 	if p.group == nil {
 		return nil
 	}
-	if !p.flows.Acquire(1) {
+	if !p.flowQuota.Acquire(1) {
 		p.forwarder.Drops.RefusedFlows.Add(1)
 		return nil
 	}
@@ -128,6 +132,6 @@ func (p *Peer) beginFlow() *flowGroup {
 }
 
 func (p *Peer) endFlow(group *flowGroup) {
-	p.flows.Release(1)
+	p.flowQuota.Release(1)
 	group.running.Done()
 }

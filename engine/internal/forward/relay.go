@@ -41,8 +41,9 @@ type relay struct {
 	server *upstream.Stream
 
 	// abort resets both connections.
-	abort        context.CancelFunc
-	lastActiveAt atomic.Pointer[time.Time]
+	abort         context.CancelFunc
+	lastActiveAt  atomic.Pointer[time.Time]
+	isUploadEnded atomic.Bool
 }
 
 // run returns when both connections are released. It resets them if ctx ends.
@@ -60,25 +61,26 @@ func (r *relay) run(ctx context.Context) {
 	uploadEnded := make(chan error, 1)
 	downloadEnded := make(chan error, 1)
 	copiers.Go(func() {
-		uploadEnded <- r.copyStream(ctx, r.server, r.client, r.peer.uploadLimiter, receiveBuffer)
+		err := r.copyStream(ctx, r.server, r.client, r.peer.uploadLimiter, receiveBuffer)
+		r.isUploadEnded.Store(true)
+		uploadEnded <- err
 	})
 	copiers.Go(func() {
 		err := r.copyStream(ctx, r.client, r.server, r.peer.downloadLimiter, sendBuffer)
 		downloadEnded <- err
-		if err != nil {
-			sendBuffer.release()
+		if err != nil && !errors.Is(err, errClientReset) {
 			r.client.waitUntilBufferedAtMost(1)
 			r.abort()
 		}
 	})
 
-	if r.waitForOrderlyClose(ctx, uploadEnded, downloadEnded) {
+	if r.waitForOrderlyClose(ctx, uploadEnded, downloadEnded) || r.finishUploadAfterReset(ctx, uploadEnded) {
 		r.server.Close()
 	} else {
-		r.abort()
 		r.server.Reset()
 		r.client.endpoint.Abort()
 	}
+	r.abort()
 	copiers.Wait()
 	r.client.endpoint.Close()
 }
@@ -92,7 +94,7 @@ func (r *relay) waitForOrderlyClose(ctx context.Context, uploadEnded, downloadEn
 		select {
 		case err = <-uploadEnded:
 		case err = <-downloadEnded:
-		case <-r.client.hungUp:
+		case <-r.client.hangupEvents:
 			if r.isClientReset() {
 				return false
 			}
@@ -119,6 +121,22 @@ func (r *relay) waitForOrderlyClose(ctx context.Context, uploadEnded, downloadEn
 	return true
 }
 
+// finishUploadAfterReset handles a client that sent all its data and a FIN,
+// and then answered the server with a reset. That data was acknowledged, so it
+// is still passed on. It reports whether that was the case and succeeded.
+func (r *relay) finishUploadAfterReset(ctx context.Context, uploadEnded <-chan error) bool {
+	if r.client.getState() != tcp.StateClose || r.isUploadEnded.Load() {
+		return false
+	}
+	defer r.abortWhenIdle(resetFlushTimeout).stop()
+	select {
+	case err := <-uploadEnded:
+		return err == nil
+	case <-ctx.Done():
+		return false
+	}
+}
+
 // isClientReset reports whether the client's connection ended abnormally. A
 // reset after the client's FIN leaves StateClose, with an error recorded.
 func (r *relay) isClientReset() bool {
@@ -130,7 +148,7 @@ func (r *relay) isClientReset() bool {
 func (r *relay) copyStream(ctx context.Context, destination, source stream, limiter *ratelimit.Limiter, clientBuffer *flowBuffer) error {
 	for {
 		// A stalled flow holds one chunk, so chunks scale with its buffer.
-		chunk, err := source.ReadChunk(min(maxChunkSize, clientBuffer.getSize()/4, limiter.ChunkSize()))
+		chunk, err := source.ReadChunk(min(maxChunkSize, clientBuffer.getSize()/4, limiter.GetChunkSize()))
 		if errors.Is(err, io.EOF) {
 			return destination.CloseWrite()
 		}

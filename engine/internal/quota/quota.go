@@ -47,18 +47,18 @@ func (q *Quota) Release(count int) {
 	}
 }
 
-// Used returns the number of acquired units.
-func (q *Quota) Used() int {
+// CountUsed returns the number of acquired units.
+func (q *Quota) CountUsed() int {
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
 	return q.used
 }
 
-// Available returns the largest count that Acquire would grant.
-func (q *Quota) Available() int {
-	available := q.limit - q.Used()
+// CountAvailable returns the largest count that Acquire would grant.
+func (q *Quota) CountAvailable() int {
+	available := q.limit - q.CountUsed()
 	if q.parent != nil {
-		return min(available, q.parent.Available())
+		return min(available, q.parent.CountAvailable())
 	}
 	return available
 }

@@ -23,6 +23,6 @@ func TestChildrenShareParentsLimit(t *testing.T) {
 
 	require.False(t, second.Acquire(2))
 
-	require.Equal(t, 0, second.Used())
-	require.Equal(t, 1, second.Available())
+	require.Equal(t, 0, second.CountUsed())
+	require.Equal(t, 1, second.CountAvailable())
 }

@@ -19,9 +19,9 @@ const (
 	// minBurstSize admits an unfragmented datagram at any rate.
 	minBurstSize = 2048
 
-	// maxDatagramDebt is how far datagrams may run ahead of the rate. Streams
+	// maxDatagramDeficit is how far datagrams may run ahead of the rate. Streams
 	// keep the bucket empty, so without it a download would starve a call.
-	maxDatagramDebt = 100 * time.Millisecond
+	maxDatagramDeficit = 100 * time.Millisecond
 	// minDatagramCost limits datagrams that are little more than headers.
 	minDatagramCost = 64
 )
@@ -30,14 +30,14 @@ const (
 // are dropped. It is safe for concurrent use.
 type Limiter struct {
 	bucket *rate.Limiter
-	// streamTurn is held by the one stream that is waiting for tokens. It keeps
-	// the bucket's debt to one chunk, however many streams there are.
-	streamTurn chan struct{}
+	// streamSemaphore is held by the one stream that is waiting for tokens. It keeps
+	// the bucket's deficit to one chunk, however many streams there are.
+	streamSemaphore chan struct{}
 }
 
 // New returns a Limiter that has no limit until SetRate is called.
 func New() *Limiter {
-	return &Limiter{bucket: rate.NewLimiter(rate.Inf, 0), streamTurn: make(chan struct{}, 1)}
+	return &Limiter{bucket: rate.NewLimiter(rate.Inf, 0), streamSemaphore: make(chan struct{}, 1)}
 }
 
 // SetRate changes the rate for all later data. A bitsPerSecond of 0 removes
@@ -52,8 +52,8 @@ func (l *Limiter) SetRate(bitsPerSecond float64) {
 	l.bucket.SetLimit(bytesPerSecond)
 }
 
-// ChunkSize returns the number of bytes that a stream should send per turn.
-func (l *Limiter) ChunkSize() int {
+// GetChunkSize returns the number of bytes that a stream should send per turn.
+func (l *Limiter) GetChunkSize() int {
 	return max(minChunkSize, countBytes(l.bucket.Limit(), chunkDuration))
 }
 
@@ -61,7 +61,7 @@ func (l *Limiter) ChunkSize() int {
 // ctx's error if ctx ends first.
 func (l *Limiter) WaitForStream(ctx context.Context, byteCount int) error {
 	for byteCount > 0 && l.bucket.Limit() != rate.Inf {
-		chunkSize := min(byteCount, l.ChunkSize())
+		chunkSize := min(byteCount, l.GetChunkSize())
 		if err := l.waitForChunk(ctx, chunkSize); err != nil {
 			return err
 		}
@@ -72,8 +72,8 @@ func (l *Limiter) WaitForStream(ctx context.Context, byteCount int) error {
 
 func (l *Limiter) waitForChunk(ctx context.Context, chunkSize int) error {
 	select {
-	case l.streamTurn <- struct{}{}:
-		defer func() { <-l.streamTurn }()
+	case l.streamSemaphore <- struct{}{}:
+		defer func() { <-l.streamSemaphore }()
 	case <-ctx.Done():
 		return ctx.Err()
 	}
@@ -92,8 +92,8 @@ func (l *Limiter) AllowDatagram(byteCount int) bool {
 		return true
 	}
 	now := time.Now()
-	maxDebt := l.ChunkSize() + countBytes(limit, maxDatagramDebt)
-	if l.bucket.TokensAt(now) < -float64(maxDebt) {
+	maxDeficit := l.GetChunkSize() + countBytes(limit, maxDatagramDeficit)
+	if l.bucket.TokensAt(now) < -float64(maxDeficit) {
 		return false
 	}
 	l.takeTokens(now, max(byteCount, minDatagramCost))
@@ -101,7 +101,7 @@ func (l *Limiter) AllowDatagram(byteCount int) bool {
 }
 
 // takeTokens debits byteCount, which may exceed the burst size, and returns
-// the time until the bucket is out of debt.
+// the time until the bucket has no deficit.
 func (l *Limiter) takeTokens(now time.Time, byteCount int) time.Duration {
 	var delay time.Duration
 	for ; byteCount > 0; byteCount -= minBurstSize {

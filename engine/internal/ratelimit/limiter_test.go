@@ -41,7 +41,7 @@ func runWithLoad(t *testing.T, bitsPerSecond float64, test func(*testing.T, *loa
 func (l *load) startStreams(streamCount int) {
 	for range streamCount {
 		l.senders.Go(func() {
-			for size := l.limiter.ChunkSize(); l.limiter.WaitForStream(l.ctx, size) == nil; size = l.limiter.ChunkSize() {
+			for size := l.limiter.GetChunkSize(); l.limiter.WaitForStream(l.ctx, size) == nil; size = l.limiter.GetChunkSize() {
 				l.streamBytes.Add(int64(size))
 			}
 		})

@@ -43,9 +43,9 @@ func StartTCPEchoServer(t testing.TB) netip.AddrPort {
 	})
 }
 
-// StartEndlessServer returns the address of a server that writes until its
+// StartBulkDataServer returns the address of a server that writes until its
 // connection fails.
-func StartEndlessServer(t testing.TB) netip.AddrPort {
+func StartBulkDataServer(t testing.TB) netip.AddrPort {
 	t.Helper()
 	chunk := make([]byte, 32<<10)
 	return StartTCPServer(t, func(conn *net.TCPConn) {

@@ -101,7 +101,7 @@ func (b *bind) Send(buffers [][]byte, endpoint conn.Endpoint) error {
 	return nil
 }
 
-// waitForSend blocks while a Send is in progress.
+// waitForSend blocks while a Send is in progress, by taking its lock.
 func (b *bind) waitForSend() {
 	b.sendMutex.Lock()
 	defer b.sendMutex.Unlock()

@@ -66,23 +66,23 @@ func (c Config) validatePeers(peers []PeerConfig) error {
 	publicKeys := map[Key]bool{c.PrivateKey.DerivePublicKey(): true}
 	addresses := map[netip.Addr]bool{c.ServerAddress: true}
 	for index, peer := range peers {
-		var problem string
+		var errorMessage string
 		switch {
 		case peer.ID == "" || ids[peer.ID]:
-			problem = "id must be non-empty and unique"
+			errorMessage = "id must be non-empty and unique"
 		case peer.PublicKey == Key{} || publicKeys[peer.PublicKey]:
-			problem = "publicKey is required, and must differ from the server's and every other peer's"
+			errorMessage = "publicKey is required, and must differ from the server's and every other peer's"
 		case peer.PresharedKey == nil:
-			problem = "presharedKey is required"
+			errorMessage = "presharedKey is required"
 		case !c.TunnelSubnet.Contains(peer.TunnelAddress) || addresses[peer.TunnelAddress]:
-			problem = "tunnelAddress must be in tunnelSubnet, and differ from serverAddress and every other peer's"
+			errorMessage = "tunnelAddress must be in tunnelSubnet, and differ from serverAddress and every other peer's"
 		case peer.RateLimitBitsPerSecond != nil && *peer.RateLimitBitsPerSecond < 1:
-			problem = "rateLimitBitsPerSecond must be at least 1, or absent"
+			errorMessage = "rateLimitBitsPerSecond must be at least 1, or absent"
 		case peer.LastEndpoint.IsValid() && !peer.LastEndpoint.Addr().Is4():
-			problem = "lastEndpoint must be an IPv4 address and port, or absent"
+			errorMessage = "lastEndpoint must be an IPv4 address and port, or absent"
 		}
-		if problem != "" {
-			return fmt.Errorf("peers[%d].%s", index, problem)
+		if errorMessage != "" {
+			return fmt.Errorf("peers[%d].%s", index, errorMessage)
 		}
 		ids[peer.ID], publicKeys[peer.PublicKey], addresses[peer.TunnelAddress] = true, true, true
 	}

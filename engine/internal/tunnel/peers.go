@@ -19,14 +19,14 @@ const resetFlushDelay = 50 * time.Millisecond
 // A peer is the state of one peer ID. It outlives removal.
 type peer struct {
 	config PeerConfig
-	// flows is nil while the peer is removed.
-	flows *forward.Peer
-	// past sums the peer's earlier periods in the device.
-	past deviceCounters
+	// forwardPeer is nil while the peer is removed.
+	forwardPeer *forward.Peer
+	// previousCounters sums the peer's earlier periods in the device.
+	previousCounters deviceCounters
 }
 
 func (p *peer) isEnabled() bool {
-	return p.flows != nil
+	return p.forwardPeer != nil
 }
 
 // SetPeers makes configs the whole set of enabled peers. It returns once the
@@ -67,19 +67,19 @@ func (t *Tunnel) findOrAddPeer(id string) *peer {
 
 func (p *peer) setRateLimit(bitsPerSecond *float64) {
 	if bitsPerSecond == nil {
-		p.flows.SetRateLimit(0)
+		p.forwardPeer.SetRateLimit(0)
 	} else {
-		p.flows.SetRateLimit(*bitsPerSecond)
+		p.forwardPeer.SetRateLimit(*bitsPerSecond)
 	}
 }
 
 func (t *Tunnel) enablePeer(p *peer, config PeerConfig) error {
 	endpoint := config.LastEndpoint
-	if p.past.endpoint.IsValid() && config.hasSameIdentity(p.config) {
-		endpoint = p.past.endpoint
+	if p.previousCounters.endpoint.IsValid() && config.hasSameIdentity(p.config) {
+		endpoint = p.previousCounters.endpoint
 	}
 	p.config = config
-	p.flows = t.forwarder.AddPeer(config.TunnelAddress)
+	p.forwardPeer = t.forwarder.AddPeer(config.TunnelAddress)
 	p.setRateLimit(config.RateLimitBitsPerSecond)
 
 	settings := fmt.Sprintf("public_key=%x\npreshared_key=%x\nallowed_ip=%s/32\n",
@@ -109,9 +109,9 @@ func (t *Tunnel) disablePeers(isSelected func(*peer) bool) {
 	for _, p := range t.peers {
 		if p.isEnabled() && isSelected(p) {
 			selected = append(selected, p)
-			flowCount += p.flows.CountFlows()
-			t.forwarder.RemovePeer(p.flows)
-			p.flows = nil
+			flowCount += p.forwardPeer.CountFlows()
+			t.forwarder.RemovePeer(p.forwardPeer)
+			p.forwardPeer = nil
 		}
 	}
 	if flowCount > 0 {
@@ -119,7 +119,7 @@ func (t *Tunnel) disablePeers(isSelected func(*peer) bool) {
 	}
 	counters := readDeviceCounters(t.device)
 	for _, p := range selected {
-		p.past = p.past.add(counters[p.config.PublicKey])
+		p.previousCounters = p.previousCounters.add(counters[p.config.PublicKey])
 		t.device.RemovePeer(device.NoisePublicKey(p.config.PublicKey))
 	}
 }

@@ -38,9 +38,9 @@ func (t *Tunnel) GetStats() Stats {
 	currentCounters := readDeviceCounters(t.device)
 	peers := make([]PeerStats, len(t.peers))
 	for index, p := range t.peers {
-		counters, openFlows := p.past, 0
+		counters, openFlows := p.previousCounters, 0
 		if p.isEnabled() {
-			counters, openFlows = counters.add(currentCounters[p.config.PublicKey]), p.flows.CountFlows()
+			counters, openFlows = counters.add(currentCounters[p.config.PublicKey]), p.forwardPeer.CountFlows()
 		}
 		peers[index] = PeerStats{
 			ID:        p.config.ID,

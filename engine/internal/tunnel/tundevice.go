@@ -12,14 +12,21 @@ import (
 
 // A tunDevice presents the forwarder to wireguard-go as a tun.Device.
 type tunDevice struct {
-	forwarder *forward.Forwarder
-	bind      *bind
-	moderator *wakeup.Moderator
-	events    chan tun.Event
+	forwarder   *forward.Forwarder
+	bind        *bind
+	sessionGate *sessionGate
+	moderator   *wakeup.Moderator
+	events      chan tun.Event
 }
 
-func newTUNDevice(forwarder *forward.Forwarder, bind *bind) *tunDevice {
-	return &tunDevice{forwarder: forwarder, bind: bind, moderator: wakeup.StartModerator(forwarder.GetDelayTolerance), events: make(chan tun.Event)}
+func newTUNDevice(forwarder *forward.Forwarder, bind *bind, gate *sessionGate) *tunDevice {
+	return &tunDevice{
+		forwarder:   forwarder,
+		bind:        bind,
+		sessionGate: gate,
+		moderator:   wakeup.StartModerator(forwarder.GetDelayTolerance),
+		events:      make(chan tun.Event),
+	}
 }
 
 // Read returns the packets for peers, and os.ErrClosed after Close.
@@ -33,12 +40,20 @@ func (d *tunDevice) Read(buffers [][]byte, sizes []int, offset int) (int, error)
 	runtime.Gosched()
 	d.bind.waitForSend()
 	count := d.forwarder.ReadPackets(buffers, sizes, offset)
+	for index := range count {
+		if !d.sessionGate.admitOutboundPacket(buffers[index][offset:]) {
+			// The device skips an empty packet.
+			sizes[index] = 0
+		}
+	}
 	d.moderator.RecordBatch(count, func(index int) int { return sizes[index] })
 	return count, nil
 }
 
-// Write consumes the packets from one peer.
+// Write consumes one or more packets from one peer, whose IPv4 source address
+// the device has checked.
 func (d *tunDevice) Write(buffers [][]byte, offset int) (int, error) {
+	d.sessionGate.recordInboundPacket(buffers[0][offset:])
 	d.forwarder.WritePackets(buffers, offset)
 	d.moderator.RecordBatch(len(buffers), func(index int) int { return len(buffers[index]) - offset })
 	return len(buffers), nil

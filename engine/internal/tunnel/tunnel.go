@@ -27,6 +27,7 @@ type Tunnel struct {
 	config          Config
 	device          *device.Device
 	forwarder       *forward.Forwarder
+	sessionGate     sessionGate
 	ipv6PacketCount atomic.Uint64
 
 	mutex sync.Mutex
@@ -62,12 +63,13 @@ func Start(ctx context.Context, config Config, dependencies Dependencies) (*Tunn
 	}
 
 	t := &Tunnel{config: config, forwarder: forwarder}
-	t.device = device.NewDevice(newTUNDevice(forwarder, bind), bind, newDeviceLogger(&t.ipv6PacketCount))
+	t.device = device.NewDevice(newTUNDevice(forwarder, bind, &t.sessionGate), bind, newDeviceLogger(&t.ipv6PacketCount))
 	if err := t.startDevice(); err != nil {
 		t.Close()
 		_ = socket.Close()
 		return nil, err
 	}
+	go t.watchSessions()
 	return t, nil
 }
 
@@ -87,7 +89,7 @@ func (t *Tunnel) CloseFlows() {
 	defer t.mutex.Unlock()
 	for _, peer := range t.peers {
 		if peer.isEnabled() {
-			peer.flows.CloseFlows()
+			peer.forwardPeer.CloseFlows()
 		}
 	}
 }

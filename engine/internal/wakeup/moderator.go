@@ -36,9 +36,9 @@ const (
 // is 1.
 type Moderator struct {
 	getDelayTolerance func() time.Duration
-	// traffic holds a token if packets passed since the last suspension.
-	traffic chan struct{}
-	closed  chan struct{}
+	// trafficSignal holds a token if packets passed since the last suspension.
+	trafficSignal chan struct{}
+	closed        chan struct{}
 
 	mutex           sync.Mutex
 	windowStartedAt time.Time
@@ -50,7 +50,7 @@ type Moderator struct {
 // StartModerator returns a running Moderator, which the caller closes. It
 // never suspends for longer than getDelayTolerance returns.
 func StartModerator(getDelayTolerance func() time.Duration) *Moderator {
-	m := &Moderator{getDelayTolerance: getDelayTolerance, traffic: make(chan struct{}, 1), closed: make(chan struct{})}
+	m := &Moderator{getDelayTolerance: getDelayTolerance, trafficSignal: make(chan struct{}, 1), closed: make(chan struct{})}
 	if runtime.GOMAXPROCS(0) == 1 {
 		go m.suspendBetweenBatches()
 	}
@@ -77,7 +77,7 @@ func (m *Moderator) RecordBatch(packetCount int, getPacketSize func(index int) i
 	}
 	if m.interval > 0 {
 		select {
-		case m.traffic <- struct{}{}:
+		case m.trafficSignal <- struct{}{}:
 		default:
 		}
 	}
@@ -107,7 +107,7 @@ func (m *Moderator) suspendBetweenBatches() {
 	var resumedAt time.Time
 	for {
 		select {
-		case <-m.traffic:
+		case <-m.trafficSignal:
 		case <-m.closed:
 			return
 		}
@@ -122,7 +122,7 @@ func (m *Moderator) suspendBetweenBatches() {
 			}
 		}
 		select {
-		case <-m.traffic:
+		case <-m.trafficSignal:
 		default:
 		}
 		// A saturated engine has used up the interval and is not suspended.
