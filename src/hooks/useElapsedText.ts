@@ -5,9 +5,25 @@ import {useRuntime} from './useRuntime';
 
 const REFRESH_INTERVAL_MS = 1000;
 
+// One interval serves all listeners, so that a list renders once a second and
+// not once for each row.
+const clockListeners = new Set<() => void>();
+let clockInterval: ReturnType<typeof setInterval> | undefined;
+
 function subscribeToClock(onChange: () => void): () => void {
-  const interval = setInterval(onChange, REFRESH_INTERVAL_MS);
-  return () => clearInterval(interval);
+  if (clockListeners.size === 0) {
+    clockInterval = setInterval(
+      () => clockListeners.forEach(listener => listener()),
+      REFRESH_INTERVAL_MS,
+    );
+  }
+  clockListeners.add(onChange);
+  return () => {
+    clockListeners.delete(onChange);
+    if (clockListeners.size === 0) {
+      clearInterval(clockInterval);
+    }
+  };
 }
 
 function subscribeToNothing(): () => void {
