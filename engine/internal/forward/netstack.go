@@ -25,7 +25,6 @@ const (
 // answers from that address.
 func (f *Forwarder) startNetstack() error {
 	f.stack = stack.New(stack.Options{
-		Clock:              netstackClock{tcpip.NewStdClock()},
 		NetworkProtocols:   []stack.NetworkProtocolFactory{ipv4.NewProtocol},
 		TransportProtocols: []stack.TransportProtocolFactory{tcp.NewProtocol, udp.NewProtocol},
 	})
@@ -53,13 +52,15 @@ func (f *Forwarder) startNetstack() error {
 	return nil
 }
 
-// listTCPOptions keeps the defaults of Reno, SACK and RACK. Under random loss
-// the netstack's CUBIC is slower than Reno, and without RACK a download is
-// several times slower.
+// listTCPOptions keeps the defaults of Reno and SACK. Under random loss the
+// netstack's CUBIC is slower than Reno.
 func listTCPOptions(limits Limits) []tcpip.SettableTransportProtocolOption {
 	return []tcpip.SettableTransportProtocolOption{
 		// Max sets the window scale.
 		&tcpip.TCPReceiveBufferSizeRangeOption{Min: 1, Default: minReceiveBufferSize, Max: maxReceiveBufferSize},
+		// RACK is off. After a timeout it re-enters fast recovery, counts the lost
+		// segments as in flight, and so repairs only two for each further timeout.
+		new(tcpip.TCPRecovery(0)),
 		new(tcpip.TCPMaxRTOOption(maxRetransmitTimeout)),
 		new(tcpip.TCPMaxRetriesOption(limits.MaxRetransmitCount)),
 		// Without a listener, an endpoint in TIME-WAIT ignores a SYN that reuses
