@@ -68,7 +68,6 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'src/**'],
-    ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
       'import/no-restricted-paths': [
@@ -78,8 +77,8 @@ module.exports = defineConfig([
             ...layerZones,
             {
               target: ['./index.ts', './src'],
-              from: ['./dev', './e2e'],
-              message: 'The release must work with dev/ and e2e/ deleted.',
+              from: ['./dev', './e2e', './tests'],
+              message: 'The release must work without dev/, e2e/ and tests/.',
             },
             {
               target: toPaths(LAYERS.slice(0, -1).flat()),
@@ -93,7 +92,6 @@ module.exports = defineConfig([
   },
   {
     files: DOMAIN_FILES,
-    ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [
         'error',

@@ -13,7 +13,7 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   preset: 'jest-expo',
-  roots: ['src', 'dev', 'plugins'],
+  roots: ['src', 'dev', 'tests'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
